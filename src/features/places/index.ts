@@ -1,0 +1,2 @@
+export { findUtcOffsets, isDstOffset, isKnownTimeZone, type UtcOffsetLookup } from './timeZones';
+export { formatUtcOffset } from './utcOffsetText';

@@ -1,0 +1,1 @@
+export { toBirthInput } from './toBirthInput';
