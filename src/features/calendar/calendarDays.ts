@@ -1,0 +1,49 @@
+import { getCyclePillar, getMonthPillar, getYearPillar, type Pillar } from '../cycle';
+import { getCalendarYear } from './calendarTable';
+import { MS_PER_DAY } from './dates';
+import { locateSolarMonth, type SolarMonthPosition } from './solarMonths';
+
+/** 1970-01-01 was a 辛巳 day. */
+const EPOCH_CYCLE_INDEX = 17;
+
+export type CalendarDay = SolarMonthPosition & {
+  yearPillar: Pillar;
+  monthPillar: Pillar;
+  dayPillar: Pillar;
+  /** The solar term (0 = 小寒) that falls on this date in UTC+8. */
+  termIndex: number | null;
+};
+
+export function getDayPillar(dayNumber: number): Pillar {
+  return getCyclePillar(dayNumber + EPOCH_CYCLE_INDEX);
+}
+
+/** Returns the day number, in UTC+8, of a solar term (0 = 小寒) of a Gregorian year. */
+export function getSolarTermDayNumber(year: number, termIndex: number): number {
+  return getCalendarYear(year).termDayNumbers[termIndex];
+}
+
+/**
+ * Describes a whole date as an almanac does: the year and month change for the entire date of a
+ * 节. A birth needs the exact instant instead; see findSolarMonth.
+ */
+export function getCalendarDay(dayNumber: number): CalendarDay {
+  const midnight = new Date(dayNumber * MS_PER_DAY);
+  const year = midnight.getUTCFullYear();
+  const { termDayNumbers } = getCalendarYear(year);
+  const monthTermIndex = midnight.getUTCMonth() * 2;
+  const hasMonthStarted = dayNumber >= termDayNumbers[monthTermIndex];
+  const { solarYear, monthIndex } = locateSolarMonth(
+    year,
+    hasMonthStarted ? monthTermIndex : monthTermIndex - 2,
+  );
+  const termIndex = termDayNumbers.indexOf(dayNumber, monthTermIndex);
+  return {
+    solarYear,
+    monthIndex,
+    yearPillar: getYearPillar(solarYear),
+    monthPillar: getMonthPillar(solarYear, monthIndex),
+    dayPillar: getDayPillar(dayNumber),
+    termIndex: termIndex === -1 ? null : termIndex,
+  };
+}

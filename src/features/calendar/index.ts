@@ -1,0 +1,32 @@
+export { getCalendarDay, getDayPillar, getSolarTermDayNumber } from './calendarDays';
+export type { CalendarDay } from './calendarDays';
+export type { CalendarTable, CalendarYear } from './calendarTable';
+export {
+  addDays,
+  addMonths,
+  countWholeYears,
+  formatDateTime,
+  formatDayNumber,
+  getDaysInMonth,
+  getWeekday,
+  isValidDate,
+  joinDate,
+  MAX_YEAR,
+  MIN_YEAR,
+  MS_PER_DAY,
+  MS_PER_MINUTE,
+  parseDayNumber,
+  parseMinuteOfDay,
+  splitDate,
+} from './dates';
+export { convertLunarToSolar, getLunarDate, listLunarMonths } from './lunarDates';
+export type { LunarDate, LunarMonth } from './lunarDates';
+export { findSolarMonth, listSolarMonths } from './solarMonths';
+export type { SolarMonth } from './solarMonths';
+export {
+  CHINA_UTC_OFFSET_MIN,
+  getChinaDayNumber,
+  getSolarTermInstantMs,
+  LICHUN_TERM_INDEX,
+  SOLAR_TERM_COUNT,
+} from './solarTerms';

@@ -1,0 +1,29 @@
+import { ShouXingUtil } from 'lunar-javascript';
+
+import { MS_PER_DAY, MS_PER_MINUTE } from './dates';
+
+export const SOLAR_TERM_COUNT = 24;
+export const LICHUN_TERM_INDEX = 2;
+/** The Chinese calendar assigns terms and new moons to dates in UTC+8. */
+export const CHINA_UTC_OFFSET_MIN = 480;
+
+/** lunar-javascript counts days from noon of 2000-01-01 in UTC+8. */
+const SOLVER_EPOCH_MS = Date.UTC(2000, 0, 1, 12) - CHINA_UTC_OFFSET_MIN * MS_PER_MINUTE;
+/** Its solar longitude accumulates from the March equinox of 1999, 19 terms before 小寒 of 2000. */
+const SOLVER_EPOCH_TERM_COUNT = 19;
+
+/**
+ * Returns the instant of a solar term of a Gregorian year. termIndex 0 is 小寒 and 23 is 冬至;
+ * even indexes are the twelve 节, which start the solar months. An index outside 0-23 continues
+ * into the adjacent year.
+ */
+export function getSolarTermInstantMs(year: number, termIndex: number): number {
+  const termCount = (year - 2000) * SOLAR_TERM_COUNT + termIndex + SOLVER_EPOCH_TERM_COUNT;
+  const longitudeRadians = (termCount * 2 * Math.PI) / SOLAR_TERM_COUNT;
+  return Math.round(SOLVER_EPOCH_MS + ShouXingUtil.qiAccurate(longitudeRadians) * MS_PER_DAY);
+}
+
+/** Returns the day number of the Chinese calendar's date at instantMs. */
+export function getChinaDayNumber(instantMs: number): number {
+  return Math.floor((instantMs + CHINA_UTC_OFFSET_MIN * MS_PER_MINUTE) / MS_PER_DAY);
+}
