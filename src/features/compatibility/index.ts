@@ -1,0 +1,2 @@
+export { computeCompatibility } from './computeCompatibility';
+export type { BranchReason, Compatibility, ReasonTone } from './computeCompatibility';
