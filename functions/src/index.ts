@@ -1,0 +1,6 @@
+import { createReceiptVerifiers } from './purchases/createReceiptVerifiers';
+import { defineVerifyPurchase } from './purchases/verifyPurchase';
+
+export * from './commonFunctions';
+
+export const verifyPurchase = defineVerifyPurchase(createReceiptVerifiers(process.env));
