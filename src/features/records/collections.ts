@@ -80,3 +80,13 @@ export function selectRecordFields(
   }
   return fields;
 }
+
+/** Returns whether source has every field that a document of collectionName must have. */
+export function hasRequiredFields(
+  collectionName: CollectionName,
+  source: Record<string, unknown>,
+): boolean {
+  return Object.entries(FIELD_KINDS[collectionName]).every(
+    ([fieldName, kind]) => kind === 'nullable' || kind === 'optional' || fieldName in source,
+  );
+}
