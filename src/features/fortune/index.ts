@@ -1,0 +1,29 @@
+export { findBestByArea, getFactors, getScore } from './areas';
+export { computeDailyFortune, listPlannerFortunes } from './dailyFortune';
+export {
+  findDifferingLunarBranch,
+  getDayPeriod,
+  isOpeningDue,
+  OPENING_HIDE_DAY_COUNTS,
+} from './opening';
+export {
+  computeMonthlyFortune,
+  computeYearlyFortune,
+  groupYearsByLuckCycle,
+  listTrendFortunes,
+} from './periodFortunes';
+export { getTone, sumFactors } from './scorePillar';
+export { listCompanionKeys } from './textKeys';
+export { AREAS } from './types';
+export type {
+  Area,
+  DailyFortune,
+  Factor,
+  Fortune,
+  LoveStar,
+  MonthlyFortune,
+  ScoreKind,
+  Tone,
+  YearlyFortune,
+} from './types';
+export { MAX_SCORE } from './weights';
