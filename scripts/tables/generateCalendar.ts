@@ -1,6 +1,3 @@
-import { writeFileSync } from 'node:fs';
-import path from 'node:path';
-
 import { LunarYear } from 'lunar-javascript';
 
 import {
@@ -12,6 +9,7 @@ import {
   type CalendarTable,
   type CalendarYear,
 } from '../../src/features/calendar';
+import { writeTable } from './writeTable';
 
 const EPOCH_JULIAN_DAY_NUMBER = 2_440_588;
 // January 1900 belongs to the lunar year 1899, and the lunar year 2100 ends in 2101.
@@ -38,4 +36,4 @@ const table: CalendarTable = {
   ),
 };
 
-writeFileSync(path.join(__dirname, '../../src/data/calendar.json'), JSON.stringify(table));
+writeTable('calendar.json', table);

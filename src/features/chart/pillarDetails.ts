@@ -1,10 +1,5 @@
-import {
-  getLifeStageIndex,
-  getNaYinIndex,
-  getTenGod,
-  getVoidBranches,
-  type TenGod,
-} from '../cycle';
+import { getLifeStageIndex, getTenGod, getVoidBranches, type TenGod } from '../cycle';
+import { getNaYin, type NaYin } from './naYin';
 import type { SymbolicStar } from './starTables';
 import { findSymbolicStars } from './symbolicStars';
 import { PILLAR_POSITIONS, type Chart, type ChartPillar, type PillarPosition } from './types';
@@ -14,7 +9,7 @@ export type PillarDetail = {
   pillar: ChartPillar;
   /** In the order of pillar.hiddenStems. */
   hiddenTenGods: TenGod[];
-  naYinIndex: number;
+  naYin: NaYin;
   /** The Day Master's life stage in this pillar's branch. */
   lifeStageIndex: number;
   /** The void branches of this pillar's own ten-day cycle. */
@@ -31,7 +26,7 @@ export function listPillarDetails({ pillars, dayMaster }: Chart): PillarDetail[]
     position: PILLAR_POSITIONS[pillarIndex],
     pillar,
     hiddenTenGods: pillar.hiddenStems.map(stem => getTenGod(dayMaster, stem)),
-    naYinIndex: getNaYinIndex(pillar),
+    naYin: getNaYin(pillar),
     lifeStageIndex: getLifeStageIndex(dayMaster, pillar.branch),
     voidBranches: getVoidBranches(pillar),
     isVoid: dayVoidBranches.includes(pillar.branch),

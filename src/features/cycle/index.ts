@@ -1,7 +1,7 @@
 export { reduceToDigit, wrapIndex } from './arithmetic';
 export { ELEMENT_ROLES, ELEMENTS, getElementRole, getRoleElement } from './elements';
 export type { Element, ElementRole } from './elements';
-export { getLifeStageIndex, getNaYinIndex, getVoidBranches } from './pillarAttributes';
+export { getLifeStageIndex, getVoidBranches } from './pillarAttributes';
 export {
   CYCLE_LENGTH,
   formatPillar,

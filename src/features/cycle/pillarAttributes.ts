@@ -1,13 +1,8 @@
 import { wrapIndex } from './arithmetic';
-import { getCycleIndex, type Pillar } from './pillars';
+import type { Pillar } from './pillars';
 import { BRANCH_COUNT, isYang, parseBranches, STEM_COUNT } from './stemsAndBranches';
 
 const BIRTH_BRANCH_BY_STEM = parseBranches('亥午寅酉寅酉巳子申卯');
-
-/** Returns the Na Yin 0-29. Consecutive pillars share one: 甲子 and 乙丑 are 0, 海中金. */
-export function getNaYinIndex(pillar: Pillar): number {
-  return Math.floor(getCycleIndex(pillar) / 2);
-}
 
 /** Returns the life stage 0-11 (0 = 长生). Yang stems count forward and yin stems backward. */
 export function getLifeStageIndex(stem: number, branch: number): number {
