@@ -1,0 +1,87 @@
+import { loadCityTable } from './cityTable';
+import { findNameRange, WEIGHT_PER_DECADE, type NameIndex } from './nameIndex';
+
+export type CityMatch = { cityIndex: number; score: number; index: NameIndex; nameIndex: number };
+
+export const MAX_RESULT_COUNT = 12;
+
+/** A whole name outranks the prefix of a city up to about 30 times as populous. */
+const EXACT_MATCH_BONUS = 1.5 * WEIGHT_PER_DECADE;
+
+/** Returns the indexes of the countries and regions whose name equals or begins with key. */
+export function findAreas(key: string, match: 'exact' | 'prefix'): Set<number> {
+  const { areaNameIndex } = loadCityTable();
+  const { start, exactEnd, end } = findNameRange(areaNameIndex, key);
+  const areaIndexes = new Set<number>();
+  for (let nameIndex = start; nameIndex < (match === 'exact' ? exactEnd : end); nameIndex++) {
+    areaIndexes.add(areaNameIndex.targets.charCodeAt(nameIndex));
+  }
+  return areaIndexes;
+}
+
+export function isInAreas(cityIndex: number, areaIndexes: Set<number>): boolean {
+  const { countryIndexes, regionIndexes } = loadCityTable();
+  return (
+    areaIndexes.has(countryIndexes.charCodeAt(cityIndex)) ||
+    areaIndexes.has(regionIndexes.charCodeAt(cityIndex))
+  );
+}
+
+/** Inserts match into matches, which stays sorted by score, bounded, and unique by city. */
+function insertMatch(matches: CityMatch[], match: CityMatch): void {
+  const duplicateIndex = matches.findIndex(other => other.cityIndex === match.cityIndex);
+  if (duplicateIndex >= 0) {
+    if (matches[duplicateIndex].score >= match.score) {
+      return;
+    }
+    matches.splice(duplicateIndex, 1);
+  }
+  let position = matches.length;
+  while (position > 0 && matches[position - 1].score < match.score) {
+    position--;
+  }
+  matches.splice(position, 0, match);
+  matches.length = Math.min(matches.length, MAX_RESULT_COUNT);
+}
+
+/** Returns the best cities with a name that begins with key, optionally within areaIndexes. */
+export function matchCities(key: string, areaIndexes?: Set<number>): CityMatch[] {
+  const matches: CityMatch[] = [];
+  if (key === '' || areaIndexes?.size === 0) {
+    return matches;
+  }
+  const { cityNameIndexes } = loadCityTable();
+  let scoreThreshold = 0;
+  for (const index of cityNameIndexes) {
+    const { start, exactEnd, end } = findNameRange(index, key);
+    const { targets, weights } = index;
+    for (let nameIndex = start; nameIndex < end; nameIndex++) {
+      const score = weights.charCodeAt(nameIndex) + (nameIndex < exactEnd ? EXACT_MATCH_BONUS : 0);
+      if (score <= scoreThreshold) {
+        continue;
+      }
+      const cityIndex = targets.charCodeAt(nameIndex);
+      if (!areaIndexes || isInAreas(cityIndex, areaIndexes)) {
+        insertMatch(matches, { cityIndex, score, index, nameIndex });
+        scoreThreshold = matches[MAX_RESULT_COUNT - 1]?.score ?? 0;
+      }
+    }
+  }
+  return matches;
+}
+
+/** Returns the indexes of the most populous cities of the given countries and regions. */
+export function listLargestCities(areaIndexes: Set<number>): number[] {
+  const { areas, regionIndexes, countryIndexes } = loadCityTable();
+  const cityIndexes = new Set<number>();
+  for (const areaIndex of areaIndexes) {
+    const column = areas[areaIndex].name === '' ? countryIndexes : regionIndexes;
+    const codeUnit = String.fromCharCode(areaIndex);
+    let cityIndex = column.indexOf(codeUnit);
+    for (let count = 0; cityIndex >= 0 && count < MAX_RESULT_COUNT; count++) {
+      cityIndexes.add(cityIndex);
+      cityIndex = column.indexOf(codeUnit, cityIndex + 1);
+    }
+  }
+  return [...cityIndexes].sort((first, second) => first - second);
+}
