@@ -1,0 +1,76 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+import { AppText } from '../atoms/AppText';
+import { Card } from '../atoms/Card';
+import { Icon } from '../atoms/Icon';
+import { IconBadge } from '../atoms/IconBadge';
+import { Row, Stack } from '../atoms/Stack';
+import { Touchable } from '../atoms/Touchable';
+
+type Props = {
+  title: string;
+  subtitle?: string;
+  icon?: LucideIcon;
+  leading?: ReactNode;
+  /** Content that is not interactive. Replaces the chevron. */
+  trailing?: ReactNode;
+  /** Controls beside the row's own touch target. Replaces the chevron. */
+  actions?: ReactNode;
+  onPress?: () => void;
+  isUserText?: boolean;
+};
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  trailing,
+  actions,
+  onPress,
+  isUserText,
+}: Props): ReactElement {
+  const content = (
+    <Row>
+      {icon ? <IconBadge icon={icon} /> : leading}
+      <Stack gap="none" isFlexible>
+        <AppText variant="bodyStrong" isUserText={isUserText}>
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText variant="bodySmall" color="onSurfaceVariant">
+            {subtitle}
+          </AppText>
+        )}
+      </Stack>
+      {trailing}
+      {onPress && !trailing && !actions && <Icon icon={ChevronRight} color="outline" />}
+    </Row>
+  );
+  return (
+    <Card padding="none" gap="xs" style={styles.card}>
+      {onPress ? (
+        <Touchable onPress={() => onPress()} style={styles.content}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {actions}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
+  content: {
+    flex: 1,
+    minHeight: 56,
+    justifyContent: 'center',
+    paddingLeft: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+});

@@ -1,0 +1,11 @@
+export {
+  getTermGlyph,
+  getTermGroup,
+  getTermId,
+  getTermKeys,
+  listTermIds,
+  TERM_GROUPS,
+} from './terms';
+export type { TermGroup, TermId, TermKey } from './terms';
+export { convertToTraditionalGlyphs } from './traditionalGlyphs';
+export { createTermSearch } from './search';

@@ -1,0 +1,5 @@
+import type { RouteTable } from '../routeTable';
+
+export type ChartRouteParams = {};
+
+export const chartRoutes: RouteTable<ChartRouteParams> = {};

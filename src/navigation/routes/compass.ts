@@ -1,0 +1,5 @@
+import type { RouteTable } from '../routeTable';
+
+export type CompassRouteParams = {};
+
+export const compassRoutes: RouteTable<CompassRouteParams> = {};

@@ -1,0 +1,5 @@
+import type { RouteTable } from '../routeTable';
+
+export type NamesRouteParams = {};
+
+export const namesRoutes: RouteTable<NamesRouteParams> = {};

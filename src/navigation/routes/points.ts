@@ -1,0 +1,5 @@
+import type { RouteTable } from '../routeTable';
+
+export type PointsRouteParams = {};
+
+export const pointsRoutes: RouteTable<PointsRouteParams> = {};

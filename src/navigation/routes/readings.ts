@@ -1,0 +1,5 @@
+import type { RouteTable } from '../routeTable';
+
+export type ReadingsRouteParams = {};
+
+export const readingsRoutes: RouteTable<ReadingsRouteParams> = {};

@@ -1,0 +1,5 @@
+import type { RouteTable } from '../routeTable';
+
+export type ReportsRouteParams = {};
+
+export const reportsRoutes: RouteTable<ReportsRouteParams> = {};

@@ -1,0 +1,19 @@
+import { selectRootScreen } from './selectRootScreen';
+
+const READY_STATE = {
+  hasAcceptedWelcome: true,
+  uid: 'user',
+  accountStatus: 'ready',
+  hasProfile: true,
+};
+
+test.each([
+  ['Welcome', { hasAcceptedWelcome: false, uid: null }],
+  ['SignIn', { uid: null }],
+  ['AccountLoading', { accountStatus: 'loading', hasProfile: false }],
+  ['AccountLoading', { accountStatus: 'failed', hasProfile: false }],
+  ['ProfileSetup', { hasProfile: false }],
+  ['Main', {}],
+])('selectRootScreen returns %s for %j', (expected, overrides) => {
+  expect(selectRootScreen({ ...READY_STATE, ...overrides })).toBe(expected);
+});

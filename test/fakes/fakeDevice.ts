@@ -1,0 +1,92 @@
+import type {
+  AppStateSource,
+  Clock,
+  KeyValueStorage,
+  Network,
+  Sharing,
+} from '../../src/services/device';
+
+export class FakeStorage implements KeyValueStorage {
+  readonly values = new Map<string, string>();
+  /** While set, setItem rejects with this error. */
+  writeError: Error | null = null;
+
+  async getItem(key: string): Promise<string | null> {
+    return this.values.get(key) ?? null;
+  }
+
+  async setItem(key: string, value: string): Promise<void> {
+    if (this.writeError) {
+      throw this.writeError;
+    }
+    this.values.set(key, value);
+  }
+
+  async removeItem(key: string): Promise<void> {
+    this.values.delete(key);
+  }
+
+  async getAllKeys(): Promise<string[]> {
+    return [...this.values.keys()];
+  }
+}
+
+/** A running clock that starts at the real time, which the emulators also use. */
+export class FakeClock implements Clock {
+  utcOffsetMin = 0;
+  private skewMs = 0;
+
+  getNow(): number {
+    return Date.now() + this.skewMs;
+  }
+
+  getUtcOffsetMin(): number {
+    return this.utcOffsetMin;
+  }
+
+  setNow(epochMs: number): void {
+    this.skewMs = epochMs - Date.now();
+  }
+
+  advanceDays(dayCount: number): void {
+    this.skewMs += dayCount * 86_400_000;
+  }
+}
+
+class ObservableFlag {
+  protected value = true;
+  private readonly listeners = new Set<(value: boolean) => void>();
+
+  subscribe = (listener: (value: boolean) => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  protected setValue(value: boolean): void {
+    this.value = value;
+    this.listeners.forEach(listener => listener(value));
+  }
+}
+
+export class FakeNetwork extends ObservableFlag implements Network {
+  isOnline = (): boolean => this.value;
+  setOnline = (isOnline: boolean): void => this.setValue(isOnline);
+}
+
+export class FakeAppState extends ObservableFlag implements AppStateSource {
+  isForeground = (): boolean => this.value;
+  setForeground = (isForeground: boolean): void => this.setValue(isForeground);
+}
+
+export class FakeSharing implements Sharing {
+  readonly texts: string[] = [];
+  readonly files: { fileName: string; json: string }[] = [];
+
+  async shareText(text: string): Promise<void> {
+    this.texts.push(text);
+  }
+
+  async shareJsonFile(fileName: string, json: string): Promise<void> {
+    this.files.push({ fileName, json });
+  }
+}
