@@ -10,3 +10,4 @@ export { deleteAccount } from './account/deleteAccount';
 export { initializeAccount } from './account/initializeAccount';
 export { claimPoints } from './points/claimPoints';
 export { spendPoints } from './points/spendPoints';
+export { submitReading } from './readings/submitReading';

@@ -1,4 +1,5 @@
 import type { PointClaim, Receipt, ReferralStatus } from '../points';
+import type { SubmitReadingRequest, SubmitReadingResponse } from '../readings';
 import type { User } from './user';
 
 /** expiresAt is this far ahead of server time, so that no debit commits after the 20 s timeout. */
@@ -20,6 +21,7 @@ export type Callables = {
     request: { reportKey: string; expiresAt: number };
     response: { pointBalance: number };
   };
+  submitReading: { request: SubmitReadingRequest; response: SubmitReadingResponse };
   verifyPurchase: {
     request: { receipt: Receipt };
     response: { pointBalance: number; membershipUntil: number | null };

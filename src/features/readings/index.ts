@@ -1,1 +1,4 @@
 export * from './photoLimits';
+export * from './readingStatus';
+export * from './readingText';
+export * from './types';
