@@ -1,5 +1,5 @@
 export const FULL_TURN_DEGREES = 360;
-export const HALF_TURN_DEGREES = 180;
+const HALF_TURN_DEGREES = 180;
 
 export function convertToRadians(degrees: number): number {
   return (degrees * Math.PI) / HALF_TURN_DEGREES;
