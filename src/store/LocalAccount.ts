@@ -104,6 +104,10 @@ export class LocalAccount {
     this.stores.account.setState({ referralStatus: 'none' });
   }
 
+  dismissClaimRefusal(): void {
+    this.stores.account.setState({ claimRefusal: null });
+  }
+
   private getSelfProfile(): Profile | undefined {
     return this.getRecords('profiles').find(({ id }) => id === SELF_PROFILE_ID);
   }

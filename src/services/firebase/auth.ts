@@ -6,11 +6,10 @@ import {
   signInWithEmailAndPassword,
   type Auth,
 } from 'firebase/auth';
+import type { Credentials } from '../../features/credentials';
 import type { IdentityProviderName, IdentityToken } from '../identity';
 import { toBackendError } from './errors';
 import { runWithTimeout } from './requests';
-
-export type Credentials = { email: string; password: string };
 
 const PROVIDER_IDS: Record<IdentityProviderName, string> = {
   google: 'google.com',

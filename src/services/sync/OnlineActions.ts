@@ -1,5 +1,6 @@
 import { REQUEST_LIFETIME_MS, type CallableRequest } from '../../features/account';
 import type { Receipt } from '../../features/points';
+import type { ReadingOverlay } from '../../features/readings';
 import { createUuid, type Reading, type RecordData } from '../../features/records';
 import type { AccountApi } from '../firebase/AccountApi';
 import { BackendError, toBackendError } from '../firebase/errors';
@@ -12,7 +13,7 @@ import type { SyncEngine, SyncServices } from './SyncEngine';
 /** The limit for reading a paid action's result, which follows the action's own 20 s limit. */
 const RESULT_READ_TIMEOUT_MS = 4_000;
 
-export type PhotoSubmission = Omit<CallableRequest<'submitReading'>, 'requestId' | 'expiresAt'>;
+type PhotoSubmission = Omit<CallableRequest<'submitReading'>, 'requestId' | 'expiresAt'>;
 
 type PaidAction<Name extends 'reportUnlocks' | 'readings'> = {
   /** The collection and ID of the document that the action creates. */
@@ -44,16 +45,24 @@ export class OnlineActions {
     });
   };
 
-  submitReading = async (submission: PhotoSubmission): Promise<Reading> => {
+  /** overlay exists only in the response, so it is null when that was lost. */
+  submitReading = async (
+    submission: PhotoSubmission,
+  ): Promise<{ reading: Reading; overlay: ReadingOverlay | null }> => {
     const requestId = createUuid(this.services.getRandom);
+    let overlay: ReadingOverlay | null = null;
     const data = await this.runPaidAction({
       collectionName: 'readings',
       id: requestId,
-      send: expiresAt =>
-        this.api.callFunction('submitReading', { ...submission, requestId, expiresAt }),
-      isCommitted: ({ status }) => status === 'done',
+      send: async expiresAt => {
+        const request = { ...submission, requestId, expiresAt };
+        const response = await this.api.callFunction('submitReading', request);
+        overlay = response.overlay;
+        return response;
+      },
+      isCommitted: ({ text }) => text !== null,
     });
-    return { ...data, id: requestId, syncState: 'synced' };
+    return { reading: { ...data, id: requestId, syncState: 'synced' }, overlay };
   };
 
   verifyPurchase = async (receipt: Receipt): Promise<void> => {

@@ -11,19 +11,19 @@ import type { CollectionState } from './state';
 type Records = CollectionState['records'];
 
 /** Gives an unchanged record the same identity in every list, so memoised rows skip rendering. */
-const viewCache = new WeakMap<RecordData, UserRecord<CollectionName>>();
+const viewCache = new WeakMap<RecordData, { id: string; syncState: RecordSyncState }>();
 
-function getRecordView(
+function getRecordView<Name extends CollectionName>(
   id: string,
   data: RecordData,
   syncState: RecordSyncState,
-): UserRecord<CollectionName> {
+): UserRecord<Name> {
   let view = viewCache.get(data);
   if (view?.id !== id || view.syncState !== syncState) {
     view = { ...data, id, syncState };
     viewCache.set(data, view);
   }
-  return view;
+  return view as UserRecord<Name>;
 }
 
 export function applyChanges(records: Records, changes: RecordChange[]): Records {
@@ -55,14 +55,14 @@ export function mergeRecords<Name extends CollectionName>(
   queuedChanges: QueuedChange[],
 ): UserRecord<Name>[] {
   const viewsById = new Map(
-    Object.entries(records).map(([id, data]) => [id, getRecordView(id, data, 'synced')]),
+    Object.entries(records).map(([id, data]) => [id, getRecordView<Name>(id, data, 'synced')]),
   );
   for (const { id, data, isRefused } of queuedChanges) {
     if (data) {
-      viewsById.set(id, getRecordView(id, data, isRefused ? 'refused' : 'pending'));
+      viewsById.set(id, getRecordView<Name>(id, data, isRefused ? 'refused' : 'pending'));
     } else {
       viewsById.delete(id);
     }
   }
-  return [...viewsById.values()] as UserRecord<Name>[];
+  return [...viewsById.values()];
 }
