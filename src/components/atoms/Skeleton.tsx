@@ -1,9 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ComponentClass, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import ShimmerPlaceholder from 'react-native-shimmer-placeholder';
 import { useServices } from '../../hooks/useServices';
+import type { GradientProps } from '../../services/views';
 import { radius, useTheme } from '../../theme';
 
 type Props = { height: number };
@@ -24,7 +25,8 @@ export function Skeleton({ height }: Props): ReactElement {
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
     >
       <ShimmerPlaceholder
-        LinearGradient={Gradient}
+        // The library's types require a class, but it renders any component.
+        LinearGradient={Gradient as ComponentClass<GradientProps>}
         width={width}
         height={height}
         stopAutoRun={isMotionReduced}
