@@ -8,8 +8,8 @@ import { assertReceipt } from './receiptVerifier';
 import type { ReceiptVerifier } from './receiptVerifier';
 
 const SIGNATURE_ALGORITHM = 'ES256';
-export const INTERMEDIATE_MARKER_OID = '1.2.840.113635.100.6.2.1';
-export const LEAF_MARKER_OID = '1.2.840.113635.100.6.11.1';
+const INTERMEDIATE_MARKER_OID = '1.2.840.113635.100.6.2.1';
+const LEAF_MARKER_OID = '1.2.840.113635.100.6.11.1';
 
 type AppStoreConfig = {
   bundleId: string;
