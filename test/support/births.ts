@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
 import {
-  formatDateTime,
   formatDayNumber,
+  getClockReading,
   MS_PER_MINUTE,
   parseDayNumber,
 } from '../../src/features/calendar';
@@ -39,9 +39,7 @@ export const dayNumberArbitrary = fc.integer({
 export const birthArbitrary: fc.Arbitrary<BirthInput> = fc
   .record({
     birthDate: dayNumberArbitrary.map(formatDayNumber),
-    birthTime: fc
-      .nat(24 * 60 - 1)
-      .map(minute => formatDateTime(minute * MS_PER_MINUTE).slice(11, 16)),
+    birthTime: fc.nat(24 * 60 - 1).map(minute => getClockReading(minute * MS_PER_MINUTE).time),
     gender: fc.constantFrom('male', 'female'),
     dayBoundary: fc.constantFrom('zi_start', 'midnight'),
     timeBasis: fc.constantFrom('true_solar', 'clock'),

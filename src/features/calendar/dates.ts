@@ -15,7 +15,10 @@ const TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
 const EPOCH_WEEKDAY = 4;
 
 /** month is 1-12. */
-export type DateParts = { year: number; month: number; day: number };
+type DateParts = { year: number; month: number; day: number };
+
+/** YYYY-MM-DD and HH:mm. */
+export type ClockReading = { date: string; time: string };
 
 export function splitDate(date: string): DateParts {
   return {
@@ -66,6 +69,12 @@ export function parseMinuteOfDay(time: string): number {
 /** Returns the YYYY-MM-DDTHH:mm:ss that a clock at utcOffsetMin shows at instantMs. */
 export function formatDateTime(instantMs: number, utcOffsetMin: number = 0): string {
   return new Date(instantMs + utcOffsetMin * MS_PER_MINUTE).toISOString().slice(0, 19);
+}
+
+/** Returns the date and the time, truncated to the minute, of a clock at utcOffsetMin. */
+export function getClockReading(instantMs: number, utcOffsetMin: number = 0): ClockReading {
+  const dateTime = formatDateTime(instantMs, utcOffsetMin);
+  return { date: dateTime.slice(0, 10), time: dateTime.slice(11, 16) };
 }
 
 /** Returns 0 for Sunday to 6 for Saturday. */

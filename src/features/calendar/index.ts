@@ -7,6 +7,7 @@ export {
   countWholeYears,
   formatDateTime,
   formatDayNumber,
+  getClockReading,
   getDaysInMonth,
   getWeekday,
   isValidDate,
@@ -19,6 +20,7 @@ export {
   parseMinuteOfDay,
   splitDate,
 } from './dates';
+export type { ClockReading } from './dates';
 export { convertLunarToSolar, getLunarDate, listLunarMonths } from './lunarDates';
 export type { LunarDate, LunarMonth } from './lunarDates';
 export { findSolarMonth, listSolarMonths } from './solarMonths';

@@ -10,7 +10,7 @@ import type { BirthInput } from './types';
 
 export type ChartConventions = Pick<Preferences, 'dayBoundary' | 'timeBasis'>;
 
-const MAX_UTC_OFFSET_MIN = 16 * 60;
+export const MAX_UTC_OFFSET_MIN = 16 * 60;
 
 /** Combines stored birth data with the user's conventions. */
 export function createBirthInput(birth: BirthData, conventions: ChartConventions): BirthInput {

@@ -4,7 +4,7 @@ import { assertValidBirth } from './birthInput';
 import { getEquationOfTimeMin, MINUTES_PER_DEGREE } from './equationOfTime';
 import type { BirthInput } from './types';
 
-const ASSUMED_BIRTH_TIME = '12:00';
+export const ASSUMED_BIRTH_TIME = '12:00';
 
 /** A birth on each time scale. clockMs and solarMs are local readings encoded as if they were UTC. */
 export type BirthMoment = {

@@ -1,4 +1,4 @@
-import { findSolarMonth, formatDateTime, MS_PER_MINUTE, type SolarMonth } from '../calendar';
+import { findSolarMonth, getClockReading, MS_PER_MINUTE, type SolarMonth } from '../calendar';
 import { getCycleIndex, wrapIndex, type Pillar } from '../cycle';
 import { getConventions, type ChartConventions } from './birthInput';
 import { resolveBirthMoment, type BirthMoment } from './birthMoment';
@@ -86,14 +86,14 @@ function listTermAlternatives({ birth, moment, month, localMs }: BirthContext): 
       ? [{ cause: { kind: 'near_term', termIndex, distanceMin }, pillars }]
       : [];
   }
-  const [termDate, termTime] = formatDateTime(termMs, moment.utcOffsetMin).split('T');
+  const termClock = getClockReading(termMs, moment.utcOffsetMin);
   const cause: BoundaryCause = {
     kind: 'term_on_date',
     termIndex,
-    clockTime: termTime.slice(0, 5),
+    clockTime: termClock.time,
     alternativeSide: isStartNearer ? 'before' : 'after',
   };
-  return termDate === birth.birthDate ? [{ cause, pillars }] : [];
+  return termClock.date === birth.birthDate ? [{ cause, pillars }] : [];
 }
 
 function listChanges(current: Pillar[], alternative: Pillar[]): PillarChange[] {

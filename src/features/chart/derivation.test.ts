@@ -28,7 +28,7 @@ test('a zone across the date line has the previous solar date', () => {
 
   expect(derivation).toMatchObject({
     isAcrossDateLine: true,
-    solarDateTime: expect.stringMatching(/^2015-06-14/),
+    solar: { date: '2015-06-14' },
   });
 });
 

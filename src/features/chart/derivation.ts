@@ -1,24 +1,26 @@
-import { findSolarMonth, formatDateTime } from '../calendar';
+import { findSolarMonth, getClockReading, type ClockReading } from '../calendar';
 import { isDstOffset, isKnownTimeZone } from '../places';
+import { getConventions, type ChartConventions } from './birthInput';
 import { resolveBirthMoment } from './birthMoment';
 import type { BirthInput } from './types';
 
 const HALF_DAY_MIN = 720;
 
-/** The steps from the clock to true solar time. Date-times are YYYY-MM-DDTHH:mm:ss. */
+/** The steps from the clock to true solar time. */
 export type Derivation = {
-  clockDateTime: string;
+  conventions: ChartConventions;
+  clock: ClockReading;
   utcOffsetMin: number;
   isDst: boolean;
   longitudeCorrectionMin: number;
   equationOfTimeMin: number;
-  solarDateTime: string;
+  solar: ClockReading;
   /** The zone's calendar is a day apart from its longitude's, as in Samoa or the Chatham Islands. */
   isAcrossDateLine: boolean;
   hemisphere: 'northern' | 'southern';
   /** The 节 that started the birth month, and its time at the birth's UTC offset. */
   monthTermIndex: number;
-  monthStartDateTime: string;
+  monthStart: ClockReading;
 };
 
 export function getDerivation(birth: BirthInput): Derivation {
@@ -26,17 +28,18 @@ export function getDerivation(birth: BirthInput): Derivation {
   const { utcOffsetMin, longitudeCorrectionMin } = moment;
   const month = findSolarMonth(moment.instantMs);
   return {
-    clockDateTime: formatDateTime(moment.clockMs),
+    conventions: getConventions(birth),
+    clock: getClockReading(moment.clockMs),
     utcOffsetMin,
     isDst:
       isKnownTimeZone(birth.tzName) &&
       isDstOffset(birth.tzName, birth.birthDate, moment.clockTime, utcOffsetMin),
     longitudeCorrectionMin,
     equationOfTimeMin: moment.equationOfTimeMin,
-    solarDateTime: formatDateTime(moment.solarMs),
+    solar: getClockReading(moment.solarMs),
     isAcrossDateLine: Math.abs(longitudeCorrectionMin) > HALF_DAY_MIN,
     hemisphere: birth.lat < 0 ? 'southern' : 'northern',
     monthTermIndex: month.termIndex,
-    monthStartDateTime: formatDateTime(month.startMs, utcOffsetMin),
+    monthStart: getClockReading(month.startMs, utcOffsetMin),
   };
 }

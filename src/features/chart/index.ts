@@ -1,4 +1,6 @@
-export { createBirthInput } from './birthInput';
+export type { Direction } from '../compass';
+export { createBirthInput, MAX_UTC_OFFSET_MIN } from './birthInput';
+export { ASSUMED_BIRTH_TIME } from './birthMoment';
 export { findBoundaryNotices } from './boundaryNotices';
 export type { BoundaryNotice, PillarChange } from './boundaryNotices';
 export { computeChart } from './computeChart';
@@ -22,7 +24,6 @@ export type {
   BirthInput,
   Chart,
   ChartPillar,
-  Direction,
   LuckCycle,
   LuckyColour,
   PillarPosition,

@@ -1,7 +1,7 @@
+import { DIRECTION_BY_TRIGRAM, type Direction } from '../compass';
 import { reduceToDigit } from '../cycle';
 import { getTermKeys, type TermKey } from '../glossary';
 import type { Gender } from '../records';
-import type { Direction } from './types';
 
 type KuaQuality = TermKey<'kuaQuality'>;
 
@@ -18,8 +18,6 @@ const TRIGRAM_BY_KUA: Record<number, number> = {
   8: 0b100,
   9: 0b101,
 };
-
-const DIRECTION_BY_TRIGRAM: Direction[] = ['SW', 'E', 'N', 'W', 'NE', 'S', 'SE', 'NW'];
 
 /** changedLines marks where a direction's trigram differs from the Kua's. */
 const QUALITY_RULES: Record<KuaQuality, { changedLines: number; isFavorable: boolean }> = {

@@ -1,3 +1,4 @@
+import type { Direction } from '../compass';
 import type { Element, ElementRole, Pillar, TenGod } from '../cycle';
 import type { Gender, Preferences } from '../records';
 
@@ -63,8 +64,6 @@ export type ElementAnalysis = {
   /** Reported only: favorableElements still follows the ordinary rule. */
   isPossibleFollowChart: boolean;
 };
-
-export type Direction = 'N' | 'NE' | 'E' | 'SE' | 'S' | 'SW' | 'W' | 'NW';
 
 export type LuckyColour =
   'green' | 'red' | 'purple' | 'yellow' | 'brown' | 'white' | 'gold' | 'black' | 'blue';

@@ -1,0 +1,128 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { BarChart } from 'react-native-gifted-charts';
+
+import { AppText } from '../../../components/atoms/AppText';
+import { Badge } from '../../../components/atoms/Badge';
+import { Card } from '../../../components/atoms/Card';
+import { Glyph } from '../../../components/atoms/Glyph';
+import { Row } from '../../../components/atoms/Stack';
+import { Touchable } from '../../../components/atoms/Touchable';
+import { SectionTitle } from '../../../components/molecules/SectionTitle';
+import type { Chart } from '../../../features/chart';
+import { ELEMENTS } from '../../../features/cycle';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useTerms } from '../../../hooks/useTerms';
+import { radius, spacing, useTheme } from '../../../theme';
+import { COLUMN_LABEL_PROPS } from '../pillarLabels';
+
+type Props = { chart: Chart };
+
+const PLOT_HEIGHT = 84;
+const BAR_WIDTH = 36;
+/** The tallest bar's share of the plot height. The rest holds its label. */
+const TALLEST_BAR_RATIO = 0.8;
+
+export function ElementsCard({ chart }: Props): ReactElement {
+  const { t } = useTranslation('chart');
+  const { formatPercent } = useFormatters();
+  const { getTermName, getDistinctGlyph, openTerm } = useTerms();
+  const [plotWidth, setPlotWidth] = useState(0);
+
+  return (
+    <Card gap="none" style={styles.card}>
+      <SectionTitle
+        title={getTermName('concept.five_elements')}
+        trailing={
+          <Touchable onPress={() => openTerm('concept.strength')}>
+            <Badge label={t(`strength.${chart.strength}.label`)} />
+          </Touchable>
+        }
+      />
+      <View
+        aria-hidden
+        onLayout={event => setPlotWidth(event.nativeEvent.layout.width)}
+        style={styles.plot}
+      >
+        {plotWidth > 0 && <ElementBars shares={chart.elementShares} width={plotWidth} />}
+      </View>
+      <Row gap="none" align="flex-start">
+        {ELEMENTS.map(element => {
+          const termId = `element.${element}` as const;
+          const glyph = getDistinctGlyph(termId);
+          return (
+            <Touchable
+              key={element}
+              aria-label={t('elementShare', {
+                element: getTermName(termId),
+                share: formatPercent(chart.elementShares[element]),
+              })}
+              onPress={() => openTerm(termId)}
+              style={styles.legendItem}
+            >
+              {glyph !== null && (
+                <Glyph size="small" color={element}>
+                  {glyph}
+                </Glyph>
+              )}
+              <AppText variant="captionStrong" color={element} {...COLUMN_LABEL_PROPS}>
+                {getTermName(termId)}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </Row>
+    </Card>
+  );
+}
+
+function ElementBars({
+  shares,
+  width,
+}: {
+  shares: Chart['elementShares'];
+  width: number;
+}): ReactElement {
+  const { colors } = useTheme();
+  const { formatPercent } = useFormatters();
+  const barSpacing = width / ELEMENTS.length - BAR_WIDTH;
+  const bars = ELEMENTS.map(element => ({
+    value: 100 * shares[element],
+    frontColor: colors[element],
+    topLabelComponent: () => (
+      <AppText variant="caption" color="onSurfaceVariant" {...COLUMN_LABEL_PROPS}>
+        {formatPercent(shares[element])}
+      </AppText>
+    ),
+  }));
+
+  return (
+    <BarChart
+      data={bars}
+      maxValue={Math.max(...bars.map(bar => bar.value)) / TALLEST_BAR_RATIO}
+      width={width}
+      height={PLOT_HEIGHT}
+      barWidth={BAR_WIDTH}
+      barBorderRadius={radius.small}
+      minHeight={2}
+      spacing={barSpacing}
+      initialSpacing={barSpacing / 2}
+      endSpacing={0}
+      xAxisThickness={0}
+      xAxisLabelsHeight={0}
+      yAxisThickness={0}
+      yAxisLabelWidth={0}
+      hideYAxisText
+      hideRules
+      disablePress
+      disableScroll
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.sm },
+  plot: { height: PLOT_HEIGHT + spacing.md, overflow: 'hidden' },
+  legendItem: { flex: 1, alignItems: 'center', justifyContent: 'flex-start' },
+});

@@ -1,0 +1,69 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/atoms/AppText';
+import { Badge } from '../../../components/atoms/Badge';
+import { Card } from '../../../components/atoms/Card';
+import { Icon } from '../../../components/atoms/Icon';
+import { Row, Stack } from '../../../components/atoms/Stack';
+import { Touchable } from '../../../components/atoms/Touchable';
+import { PillarGlyphs } from '../../../components/molecules/PillarGlyphs';
+import { SectionTitle } from '../../../components/molecules/SectionTitle';
+import { findLuckCycle, type Chart } from '../../../features/chart';
+import { getTenGod } from '../../../features/cycle';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useToday } from '../../../hooks/useToday';
+import { radius, spacing, useTheme } from '../../../theme';
+
+type Props = { chart: Chart; onSelect: (cycleIndex: number) => void };
+
+export function LuckCyclesCard({ chart, onSelect }: Props): ReactElement {
+  const { t } = useTranslation(['chart', 'fortune']);
+  const { colors } = useTheme();
+  const { formatDate } = useFormatters();
+  const currentCycle = findLuckCycle(chart, useToday());
+
+  return (
+    <Card gap="xs">
+      <SectionTitle title={t('luck.cycles')} />
+      <View>
+        {chart.luckCycles.map((cycle, cycleIndex) => (
+          <Touchable
+            key={cycle.startDate}
+            onPress={() => onSelect(cycleIndex)}
+            style={[
+              styles.row,
+              cycle === currentCycle && { backgroundColor: colors.surfaceContainer },
+            ]}
+          >
+            <Row>
+              <PillarGlyphs pillar={cycle} size="medium" />
+              <Stack gap="none" isFlexible>
+                <AppText variant="label">
+                  {t(`fortune:themes.${getTenGod(chart.dayMaster, cycle.stem)}.title`)}
+                </AppText>
+                <AppText variant="caption" color="onSurfaceVariant">
+                  {t('luck.start', {
+                    age: cycle.startAge,
+                    date: formatDate(cycle.startDate, 'medium'),
+                  })}
+                </AppText>
+              </Stack>
+              {cycle === currentCycle ? (
+                <Badge tone="gold" label={t('now')} />
+              ) : (
+                <Icon icon={ChevronRight} color="outline" />
+              )}
+            </Row>
+          </Touchable>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginHorizontal: -spacing.xs, padding: spacing.xs, borderRadius: radius.field },
+});

@@ -1,0 +1,62 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChipGroup } from '../../../components/molecules/ChipGroup';
+import { Notice } from '../../../components/molecules/Notice';
+import { SearchField } from '../../../components/molecules/SearchField';
+import { searchPeople } from '../../../features/profile';
+import type { Profile } from '../../../features/records';
+import { useFormatters } from '../../../hooks/useFormatters';
+
+type Props = {
+  /** Read by screen readers. */
+  label: string;
+  profiles: Profile[];
+  selectedId: string;
+  onSelect: (profileId: string) => void;
+};
+
+const MAX_CHIP_COUNT = 8;
+
+/** A row of people that starts with the selected one. A long list gets a search field. */
+export function PersonPicker({ label, profiles, selectedId, onSelect }: Props): ReactElement {
+  const { t } = useTranslation('profile');
+  const { locale } = useFormatters();
+  const [query, setQuery] = useState('');
+  const collator = useMemo(() => new Intl.Collator(locale), [locale]);
+  const matches = useMemo(
+    () => searchPeople(profiles, query, collator.compare),
+    [profiles, query, collator],
+  );
+  const visibleProfiles = [
+    ...profiles.filter(profile => profile.id === selectedId),
+    ...matches.filter(profile => profile.id !== selectedId),
+  ].slice(0, MAX_CHIP_COUNT);
+
+  function selectProfile(profileId: string): void {
+    setQuery('');
+    onSelect(profileId);
+  }
+
+  return (
+    <>
+      {profiles.length > MAX_CHIP_COUNT && (
+        <SearchField label={t('people.search')} value={query} onChangeText={setQuery} />
+      )}
+      <ChipGroup
+        // A new key resets the scroll position, which keeps the selected chip in view.
+        key={selectedId}
+        layout="scroll"
+        label={label}
+        options={visibleProfiles.map(({ id, name }) => ({
+          value: id,
+          label: name,
+          isUserText: true,
+        }))}
+        value={selectedId}
+        onChange={selectProfile}
+      />
+      {matches.length === 0 && <Notice tone="neutral" message={t('people.noMatch')} />}
+    </>
+  );
+}

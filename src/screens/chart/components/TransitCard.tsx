@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '../../../components/atoms/Card';
+import { Term } from '../../../components/molecules/Term';
+import { analyzeTransit, type Chart } from '../../../features/chart';
+import { getBranchElement, getStemElement } from '../../../features/cycle';
+import { getTermId } from '../../../features/glossary';
+import type { TransitPeriod } from '../transitPeriods';
+import { DetailRow } from './DetailRow';
+import { RelationDiagram } from './RelationDiagram';
+import { StarList } from './StarList';
+import { TransitSummary } from './TransitSummary';
+
+type Props = { chart: Chart; period: TransitPeriod };
+
+export function TransitCard({ chart, period }: Props): ReactElement {
+  const { t } = useTranslation('chart');
+  const transit = analyzeTransit(chart, period.pillar);
+  const { stem, branch, tenGod } = transit.pillar;
+  return (
+    <Card>
+      <TransitSummary period={period} transit={transit} />
+      <RelationDiagram
+        natalPillars={chart.pillars}
+        transitColumn={{ label: t(`luck.column.${period.kind}`), pillar: period.pillar }}
+        relations={transit.relations}
+      />
+      <View>
+        <DetailRow termId={getTermId('stem', stem)} color={getStemElement(stem)}>
+          <Term id={`tenGod.${tenGod}`} />
+        </DetailRow>
+        <DetailRow termId={getTermId('branch', branch)} color={getBranchElement(branch)}>
+          <Term id={`tenGod.${transit.branchTenGod}`} />
+        </DetailRow>
+        <StarList stars={transit.stars} />
+      </View>
+    </Card>
+  );
+}

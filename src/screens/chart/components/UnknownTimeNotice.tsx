@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '../../../components/molecules/Notice';
+import type { Profile } from '../../../features/records';
+
+type Props = { profile: Profile };
+
+export function UnknownTimeNotice({ profile }: Props): ReactElement | null {
+  const { t } = useTranslation('chart');
+  const navigation = useNavigation();
+  if (!profile.timeUnknown) {
+    return null;
+  }
+  return (
+    <Notice
+      tone="neutral"
+      icon={Clock}
+      message={t('approximate')}
+      action={{
+        label: t('addTime'),
+        onPress: () => navigation.navigate('ProfileEdit', { profileId: profile.id }),
+      }}
+    />
+  );
+}

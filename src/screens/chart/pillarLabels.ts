@@ -1,0 +1,9 @@
+import type { ChartPillar } from '../../features/chart';
+import type { TermId } from '../../features/glossary';
+
+/** Equal columns cannot widen, so their labels scale less than other text. */
+export const COLUMN_LABEL_PROPS = { align: 'center', maxFontSizeMultiplier: 1.2 } as const;
+
+export function getTenGodTermId({ tenGod }: ChartPillar): TermId {
+  return tenGod === 'day_master' ? 'concept.day_master' : `tenGod.${tenGod}`;
+}
