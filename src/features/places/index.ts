@@ -5,3 +5,4 @@ export { getCountryName } from './countryNames';
 export { findNearestCity } from './findNearestCity';
 export { searchCities } from './searchCities';
 export { searchTimeZones } from './searchTimeZones';
+export { describeCity } from './describeCity';

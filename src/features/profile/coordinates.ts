@@ -5,6 +5,7 @@ const AXES = {
   lng: { maxDegrees: 180, positiveMarker: /^\+|e|东经/, negativeMarker: /^-|w|西经/ },
 };
 
+const FRACTION_DIGIT_COUNT = 6;
 const UNIT_SEPARATOR = /[ °′'’"”度分秒]+/;
 const UNSIGNED_NUMBER = /^(\d+\.?\d*|\.\d+)$/;
 
@@ -26,7 +27,7 @@ export function parseCoordinate(text: string, axis: keyof typeof AXES): number |
     parts.every(part => UNSIGNED_NUMBER.test(part)) &&
     parts.slice(0, -1).every(part => !part.includes('.'));
   const [degrees, minutes = 0, seconds = 0] = parts.map(Number);
-  const magnitude = degrees + minutes / 60 + seconds / 3600;
+  const magnitude = Number((degrees + minutes / 60 + seconds / 3600).toFixed(FRACTION_DIGIT_COUNT));
   if (!isWellFormed || minutes >= 60 || seconds >= 60 || magnitude > maxDegrees) {
     return null;
   }

@@ -3,7 +3,7 @@ import { foldText } from '../text';
 const MORNING_MARKER = new RegExp(foldText('a\\.?m\\.?|上午|早上|凌晨|午前|오전'));
 const AFTERNOON_MARKER = new RegExp(foldText('p\\.?m\\.?|下午|午後|오후'));
 const TIME_PATTERN = new RegExp(
-  foldText('^(\\d{1,2}?)(?:(\\d\\d)|[ :.,h点时시]+(\\d{1,2})?[分분]?)?$'),
+  foldText('^(\\d{1,2}?)(?:(\\d\\d)|[ :.,h点时시]+(\\d{1,2})?(?:分|분)?)?$'),
 );
 
 /**

@@ -1,11 +1,12 @@
-import { findUtcOffsets, formatUtcOffset, isKnownTimeZone } from '../places';
+import { findUtcOffsets, formatUtcOffset, isKnownTimeZone, type City } from '../places';
 import type { Gender, ProfileData } from '../records';
 import { ASSUMED_BIRTH_TIME } from '../chart';
 import { createDateDraft, parseDateDraft, type CalendarKind, type DateDraft } from './birthDate';
 import { parseClockTime } from './parseClockTime';
 
 export type BirthPlace = Pick<ProfileData, 'placeName' | 'lat' | 'lng' | 'tzName'> & {
-  isApproximate?: boolean;
+  /** The search result. A stored place has none. */
+  city?: City;
 };
 
 /** The state of the profile form. */

@@ -1,5 +1,10 @@
+import { PeopleScreen } from '../../screens/profile/PeopleScreen';
+import { ProfileEditScreen } from '../../screens/profile/ProfileEditScreen';
 import type { RouteTable } from '../routeTable';
 
-export type ProfileRouteParams = {};
+export type ProfileParams = { People: undefined; ProfileEdit: { profileId?: string } | undefined };
 
-export const profileRoutes: RouteTable<ProfileRouteParams> = {};
+export const profileRoutes: RouteTable<ProfileParams> = {
+  People: () => PeopleScreen,
+  ProfileEdit: () => ProfileEditScreen,
+};
