@@ -8,10 +8,17 @@ import {
   type Mountain,
 } from '../compass';
 import type { TermKey } from '../glossary';
-import { FLIGHT_PATH, flyStar, getHomePalace, type FlightStep, type Palace } from './flight';
+import {
+  FLIGHT_PATH,
+  flyStar,
+  getHomePalace,
+  type FlightStep,
+  type Palace,
+  type Star,
+} from './flight';
 import { PERIODS } from './periods';
 
-export type PalaceStars = { baseStar: number; mountainStar: number; waterStar: number };
+export type PalaceStars = { baseStar: Star; mountainStar: Star; waterStar: Star };
 
 export type FlyingStarInput = {
   period: number;

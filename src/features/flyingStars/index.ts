@@ -1,7 +1,7 @@
 export { computeFlyingStarChart, findAdjacentChart, hasReplacementChart } from './chart';
 export type { FlyingStarChart, PalaceStars } from './chart';
 export { getAnnualStar } from './flight';
-export type { Palace } from './flight';
+export type { Palace, Star } from './flight';
 export {
   convertHomeToDraft,
   createHomeDraft,

@@ -17,12 +17,15 @@ test.each([
   [6, 1, 'lively'],
   [3, 4, 'neutral'],
   [2, 5, 'quiet'],
-])('mountain star %i with water star %i is %s in period 9', (mountainStar, waterStar, expected) => {
-  expect(getPalaceTheme({ baseStar: 1, mountainStar, waterStar }, 9)).toBe(expected);
-});
+] as const)(
+  'mountain star %i with water star %i is %s in period 9',
+  (mountainStar, waterStar, expected) => {
+    expect(getPalaceTheme({ baseStar: 1, mountainStar, waterStar }, 9)).toBe(expected);
+  },
+);
 
 test('a palace is judged for the current period', () => {
-  const stars = { baseStar: 4, mountainStar: 8, waterStar: 8 };
+  const stars = { baseStar: 4, mountainStar: 8, waterStar: 8 } as const;
 
   expect(getPalaceTheme(stars, 8)).toBe('thriving');
   expect(getPalaceTheme(stars, 9)).toBe('neutral');

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../../components/atoms/AppText';
+import { Glyph } from '../../../components/atoms/Glyph';
+import { Row } from '../../../components/atoms/Stack';
+import { Touchable } from '../../../components/atoms/Touchable';
+import { getOppositeMountain, type Mountain } from '../../../features/compass';
+import { getTermGlyph, type TermId } from '../../../features/glossary';
+import { useTerms } from '../../../hooks/useTerms';
+
+type Props = { facing: Mountain };
+
+function MountainLabel({ termId, mountain }: { termId: TermId; mountain: Mountain }): ReactElement {
+  const { t } = useTranslation();
+  const { getTermName, openTerm } = useTerms();
+  return (
+    <Touchable
+      accessibilityHint={t('glossary.openHint')}
+      onPress={() => openTerm(termId)}
+      style={styles.column}
+    >
+      <AppText variant="caption" color="onSurfaceVariant">
+        {getTermName(termId)}
+      </AppText>
+      <Row gap="xxs">
+        <Glyph color={mountain.isYang ? 'fire' : 'secondary'} isVerbatim>
+          {getTermGlyph(mountain.termId)}
+        </Glyph>
+        <AppText variant="label">{`${mountain.romanizedName} · ${mountain.code}`}</AppText>
+      </Row>
+    </Touchable>
+  );
+}
+
+/** The facing mountain and the sitting mountain opposite it. */
+export function FacingSummary({ facing }: Props): ReactElement {
+  return (
+    <Row gap="xxs">
+      <MountainLabel termId="concept.facing" mountain={facing} />
+      <MountainLabel termId="concept.sitting" mountain={getOppositeMountain(facing)} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ column: { flex: 1 } });

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../../../components/atoms/AppText';
+import { Card } from '../../../../components/atoms/Card';
+import { Icon } from '../../../../components/atoms/Icon';
+import { Row } from '../../../../components/atoms/Stack';
+import type {
+  FlyingStarChart,
+  Palace,
+  PalaceTheme,
+  RoomPalaces,
+} from '../../../../features/flyingStars';
+import { ROOM_KINDS } from '../../../../features/records';
+import { radius, spacing, useTheme, type ColorRole } from '../../../../theme';
+import { useCompassLabels } from '../../hooks/useCompassLabels';
+import { usePalaceReading } from '../../hooks/usePalaceReading';
+import { ROOM_ICONS } from './roomIcons';
+import { StarNumbers } from './StarNumbers';
+
+type Props = { chart: FlyingStarChart; palace: Palace; rooms: RoomPalaces; onPress: () => void };
+
+const THEME_COLORS: Record<PalaceTheme, ColorRole> = {
+  thriving: 'wood',
+  restful: 'wood',
+  lively: 'wood',
+  neutral: 'onSurfaceVariant',
+  quiet: 'onSurfaceVariant',
+};
+
+export function PalaceCell({ chart, palace, rooms, onPress }: Props): ReactElement {
+  const { t } = useTranslation('compass');
+  const { colors } = useTheme();
+  const { getPalaceName } = useCompassLabels();
+  const { stars, theme, description } = usePalaceReading(chart, palace);
+  const palaceRooms = ROOM_KINDS.filter(room => rooms[room] === palace);
+  const borderColor = palace === chart.facing.direction ? colors.primary : colors.surfaceBright;
+
+  return (
+    <Card
+      gap="xxs"
+      padding="xxs"
+      accessibilityLabel={description}
+      onPress={onPress}
+      style={[styles.cell, { borderColor }]}
+    >
+      <AppText variant="caption" color="onSurfaceVariant" align="center">
+        {getPalaceName(palace)}
+      </AppText>
+      <StarNumbers stars={stars} />
+      <AppText variant="captionStrong" color={THEME_COLORS[theme]} align="center">
+        {t(`theme.${theme}.name`)}
+      </AppText>
+      {palaceRooms.length > 0 && (
+        <Row gap="xxs" justify="center" canWrap>
+          {palaceRooms.map(room => (
+            <Icon key={room} icon={ROOM_ICONS[room]} size="smallIcon" />
+          ))}
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    paddingVertical: spacing.xs,
+    borderRadius: radius.field,
+    borderWidth: 2,
+  },
+});
