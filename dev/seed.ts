@@ -5,10 +5,10 @@ import { getAuth } from 'firebase-admin/auth';
 import { getCallableUrl } from './callableClient';
 import { connectAdminToEmulators } from './emulatorAdmin';
 import { EMULATOR_HOST, EMULATOR_PORTS } from './emulatorConfig';
+import { PREVIEW_URL } from './preview/chromium';
 import { createSeededAccount } from './seedAccount';
 import { TEST_ACCOUNTS } from './testAccounts';
 
-const PREVIEW_URL = 'http://127.0.0.1:8082';
 const STARTUP_TIMEOUT_MS = 300_000;
 const POLL_INTERVAL_MS = 1_000;
 

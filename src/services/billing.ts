@@ -6,8 +6,6 @@ export type StoreProduct = { productId: ProductId; localizedPrice: string };
 export type StorePurchaseResult =
   { status: 'purchased'; receipt: Receipt } | { status: 'cancelled' | 'pending' | 'failed' };
 
-export type PurchaseStatus = StorePurchaseResult['status'];
-
 /** The platform's own billing: StoreKit or Google Play Billing. */
 export interface Store {
   listProducts(productIds: readonly ProductId[]): Promise<StoreProduct[]>;
@@ -17,15 +15,21 @@ export interface Store {
   listUnfinishedReceipts(): Promise<Receipt[]>;
   /** Returns the latest receipt of each active subscription. */
   listMembershipReceipts(): Promise<Receipt[]>;
+  /** Must be idempotent. */
   finishPurchase(receipt: Receipt): Promise<void>;
 }
 
 export type ShopProduct = StoreProduct & Product;
 
-/** Purchases that the verifyPurchase callable has confirmed. */
+/** unconfirmed: paid, but the server was not reached. The receipt stays unfinished. */
+export type PurchaseStatus = StorePurchaseResult['status'] | 'unconfirmed';
+
+/** Purchases that the verifyPurchase callable confirms. */
 export interface Billing {
   listProducts(): Promise<ShopProduct[]>;
   purchase(productId: ProductId): Promise<PurchaseStatus>;
-  /** Submits every unfinished purchase and active membership, and returns how many were accepted. */
+  /** Submits every unfinished purchase and active membership. Returns the accepted count. */
   restore(): Promise<number>;
+  /** Submits every unfinished purchase. Returns the accepted count. */
+  resubmitUnfinished(): Promise<number>;
 }

@@ -1,11 +1,6 @@
 import { PRODUCTS } from '../../src/features/points';
 import type { ProductId, Receipt } from '../../src/features/points';
-import type {
-  PurchaseStatus,
-  Store,
-  StoreProduct,
-  StorePurchaseResult,
-} from '../../src/services/billing';
+import type { Store, StoreProduct, StorePurchaseResult } from '../../src/services/billing';
 import { encodeFakeReceipt } from './fakeReceipt';
 import type { FakeTransaction } from './fakeReceipt';
 
@@ -22,7 +17,7 @@ const PRICES: Record<ProductId, string> = {
 /** An in-memory store that charges nothing. */
 export class FakeStore implements Store {
   /** The result of the following purchases. */
-  purchaseStatus: PurchaseStatus = 'purchased';
+  purchaseStatus: StorePurchaseResult['status'] = 'purchased';
 
   private pendingTransactions: FakeTransaction[] = [];
   private unfinishedReceipts: Receipt[] = [];

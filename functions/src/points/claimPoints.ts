@@ -28,17 +28,19 @@ const requestSchema = z.discriminatedUnion('reason', [
   }),
 ]);
 
+/**
+ * Counts outside the transaction, to take no range lock. The count cannot become stale, because every
+ * award also writes the user document, which the transaction has already read.
+ */
 async function assertBelowAdLimit(account: Account, localDate: string): Promise<void> {
-  const adEntries = await account.transaction.get(
-    getUserCollection(account.uid, 'pointEntries')
-      .where('localDate', '==', localDate)
-      .where('reason', '==', 'ad'),
-  );
-  if (adEntries.size >= DAILY_AD_LIMIT) {
-    throw new RefusalError(
-      'daily_limit',
-      `localDate ${localDate} has ${adEntries.size} ad entries.`,
-    );
+  const snapshot = await getUserCollection(account.uid, 'pointEntries')
+    .where('localDate', '==', localDate)
+    .where('reason', '==', 'ad')
+    .count()
+    .get();
+  const adCount = snapshot.data().count;
+  if (adCount >= DAILY_AD_LIMIT) {
+    throw new RefusalError('daily_limit', `localDate ${localDate} has ${adCount} ad entries.`);
   }
 }
 

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/atoms/Button';
+import { useOnlineAction } from '../../../hooks/useOnlineAction';
+import type { Billing } from '../../../services/billing';
+import { BillingErrorNotice } from './BillingErrorNotice';
+import { ResultNotice } from './ResultNotice';
+
+type Props = { billing: Billing };
+
+export function RestoreButton({ billing }: Props): ReactElement {
+  const { t } = useTranslation('points');
+  const { run, isPending, result: restoredCount, error } = useOnlineAction(() => billing.restore());
+  return (
+    <>
+      <Button
+        variant="text"
+        size="medium"
+        label={t('restore.action')}
+        isLoading={isPending}
+        onPress={run}
+      />
+      {restoredCount !== undefined && (
+        <ResultNotice
+          message={restoredCount > 0 ? t('restore.done') : t('restore.none')}
+          isSuccess={restoredCount > 0}
+        />
+      )}
+      {error && <BillingErrorNotice reason={error.reason} />}
+    </>
+  );
+}

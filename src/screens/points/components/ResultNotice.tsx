@@ -1,0 +1,16 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { Notice } from '../../../components/molecules/Notice';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+
+type Props = { message: string; isSuccess: boolean };
+
+/** Shows and announces the result of an action that ended without an error. */
+export function ResultNotice({ message, isSuccess }: Props): ReactElement {
+  useAnnouncement(message);
+  return isSuccess ? (
+    <Notice icon={Check} message={message} />
+  ) : (
+    <Notice tone="neutral" message={message} />
+  );
+}
