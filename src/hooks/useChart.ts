@@ -1,19 +1,16 @@
 import { useMemo } from 'react';
 
-import { computeChart, createBirthInput, type BirthInput, type Chart } from '../features/chart';
+import { computeChart, createBirthInput, type Chart } from '../features/chart';
 import type { BirthData } from '../features/records';
 import { usePreferences } from './usePreferences';
 
-/** Returns the chart input of a profile under the user's day boundary and time basis. */
-export function useBirthInput(birth: BirthData): BirthInput {
+/** Returns the chart of a birth under the user's day boundary and time basis. */
+export function useChart(birth: BirthData): Chart;
+export function useChart(birth: BirthData | undefined): Chart | undefined;
+export function useChart(birth: BirthData | undefined): Chart | undefined {
   const { dayBoundary, timeBasis } = usePreferences();
   return useMemo(
-    () => createBirthInput(birth, { dayBoundary, timeBasis }),
+    () => birth && computeChart(createBirthInput(birth, { dayBoundary, timeBasis })),
     [birth, dayBoundary, timeBasis],
   );
-}
-
-export function useChart(birth: BirthData): Chart {
-  const birthInput = useBirthInput(birth);
-  return useMemo(() => computeChart(birthInput), [birthInput]);
 }

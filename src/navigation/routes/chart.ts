@@ -4,7 +4,7 @@ import { CompatibilityScreen } from '../../screens/chart/CompatibilityScreen';
 import { LuckTimelineScreen } from '../../screens/chart/LuckTimelineScreen';
 import type { RouteTable } from '../routeTable';
 
-export type ChartParams = {
+export type ChartRouteParams = {
   Chart: { profileId?: string } | undefined;
   ChartDetail: { profileId: string };
   LuckTimeline: { profileId: string; cycleIndex?: number };
@@ -12,7 +12,7 @@ export type ChartParams = {
   Compatibility: { profileId?: string } | undefined;
 };
 
-export const chartRoutes: RouteTable<ChartParams> = {
+export const chartRoutes: RouteTable<ChartRouteParams> = {
   Chart: () => ChartScreen,
   ChartDetail: () => ChartDetailScreen,
   LuckTimeline: () => LuckTimelineScreen,

@@ -1,3 +1,4 @@
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +13,7 @@ import { RelationDiagram } from './components/RelationDiagram';
 import { UnknownTimeNotice } from './components/UnknownTimeNotice';
 import { useChartProfile } from './useChartProfile';
 
-type Props = { route: { params: { profileId: string } } };
+type Props = StaticScreenProps<{ profileId: string }>;
 
 export function ChartDetailScreen({ route }: Props): ReactElement | null {
   const profile = useChartProfile(route.params.profileId);

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Layers from 'lucide-react-native/icons/layers';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
@@ -11,12 +11,14 @@ import { IconButton } from '../../components/atoms/IconButton';
 import { Disclaimer } from '../../components/molecules/Disclaimer';
 import { ListRow } from '../../components/molecules/ListRow';
 import { Screen } from '../../components/organisms/Screen';
+import { createBirthInput } from '../../features/chart';
 import { REPORT_PRICE_POINTS } from '../../features/points';
 import type { Profile } from '../../features/records';
 import { useAccount } from '../../hooks/useAccount';
-import { useBirthInput, useChart } from '../../hooks/useChart';
+import { useChart } from '../../hooks/useChart';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useRecords } from '../../hooks/useRecords';
+import { usePreferences } from '../../hooks/usePreferences';
+import { useSortedProfiles } from '../../hooks/useSortedProfiles';
 import { BalanceCard } from './components/BalanceCard';
 import { BoundaryNotices } from './components/BoundaryNotices';
 import { ElementsCard } from './components/ElementsCard';
@@ -31,7 +33,7 @@ import { SolarTimeSummary } from './components/SolarTimeSummary';
 import { UnknownTimeNotice } from './components/UnknownTimeNotice';
 import { useChartProfile } from './useChartProfile';
 
-type Props = { route: { params?: { profileId?: string } } };
+type Props = StaticScreenProps<{ profileId?: string } | undefined>;
 
 export function ChartScreen({ route }: Props): ReactElement | null {
   const profile = useChartProfile(route.params?.profileId);
@@ -42,9 +44,9 @@ function ProfileChart({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation('chart');
   const { formatDate } = useFormatters();
   const navigation = useNavigation();
-  const profiles = useRecords('profiles');
+  const profiles = useSortedProfiles();
   const isMember = useAccount()?.isMember;
-  const birth = useBirthInput(profile);
+  const birth = createBirthInput(profile, usePreferences());
   const chart = useChart(profile);
   const profileId = profile.id;
 

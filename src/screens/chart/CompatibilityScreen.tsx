@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState, type ReactElement } from 'react';
@@ -9,17 +9,17 @@ import { IconButton } from '../../components/atoms/IconButton';
 import { EmptyState } from '../../components/molecules/EmptyState';
 import { Screen } from '../../components/organisms/Screen';
 import type { Profile } from '../../features/records';
-import { useRecords } from '../../hooks/useRecords';
+import { useSortedProfiles } from '../../hooks/useSortedProfiles';
 import { CompatibilityResult } from './components/CompatibilityResult';
 import { PersonPicker } from './components/PersonPicker';
 import { useChartProfile } from './useChartProfile';
 
-type Props = { route: { params?: { profileId?: string } } };
+type Props = StaticScreenProps<{ profileId?: string } | undefined>;
 
 export function CompatibilityScreen({ route }: Props): ReactElement {
   const { t } = useTranslation(['chart', 'profile']);
   const navigation = useNavigation();
-  const profiles = useRecords('profiles');
+  const profiles = useSortedProfiles();
   const [firstId, setFirstId] = useState<string>();
   const [secondId, setSecondId] = useState(route.params?.profileId);
 

@@ -1,3 +1,4 @@
+import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,7 +17,7 @@ import { UnknownTimeNotice } from './components/UnknownTimeNotice';
 import { YearTimeline } from './components/YearTimeline';
 import { useChartProfile } from './useChartProfile';
 
-type Props = { route: { params: { profileId: string; cycleIndex?: number } } };
+type Props = StaticScreenProps<{ profileId: string; cycleIndex?: number }>;
 
 /** The index of the period from birth to the first cycle. */
 const BEFORE_CYCLES_INDEX = -1;

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components/molecules/Notice';
@@ -22,7 +22,7 @@ export function BoundaryNotices({ birth }: Props): ReactElement {
   const { t } = useTranslation('chart', { keyPrefix: 'notices' });
   const { getTermName } = useTerms();
   const { updatePreferences } = usePreferences();
-  const notices = useMemo(() => findBoundaryNotices(birth), [birth]);
+  const notices = findBoundaryNotices(birth);
 
   function getSolarTermName(termIndex: number): string {
     return getTermName(getTermId('solarTerm', termIndex));

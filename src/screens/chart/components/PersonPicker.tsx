@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChipGroup } from '../../../components/molecules/ChipGroup';
@@ -6,7 +6,6 @@ import { Notice } from '../../../components/molecules/Notice';
 import { SearchField } from '../../../components/molecules/SearchField';
 import { searchPeople } from '../../../features/profile';
 import type { Profile } from '../../../features/records';
-import { useFormatters } from '../../../hooks/useFormatters';
 
 type Props = {
   /** Read by screen readers. */
@@ -18,16 +17,12 @@ type Props = {
 
 const MAX_CHIP_COUNT = 8;
 
-/** A row of people that starts with the selected one. A long list gets a search field. */
+/** A row of people that starts with the selected one. A long list is searched, not scrolled. */
 export function PersonPicker({ label, profiles, selectedId, onSelect }: Props): ReactElement {
   const { t } = useTranslation('profile');
-  const { locale } = useFormatters();
   const [query, setQuery] = useState('');
-  const collator = useMemo(() => new Intl.Collator(locale), [locale]);
-  const matches = useMemo(
-    () => searchPeople(profiles, query, collator.compare),
-    [profiles, query, collator],
-  );
+  const isLongList = profiles.length > MAX_CHIP_COUNT;
+  const matches = query === '' ? profiles : searchPeople(profiles, query);
   const visibleProfiles = [
     ...profiles.filter(profile => profile.id === selectedId),
     ...matches.filter(profile => profile.id !== selectedId),
@@ -40,7 +35,7 @@ export function PersonPicker({ label, profiles, selectedId, onSelect }: Props): 
 
   return (
     <>
-      {profiles.length > MAX_CHIP_COUNT && (
+      {isLongList && (
         <SearchField label={t('people.search')} value={query} onChangeText={setQuery} />
       )}
       <ChipGroup

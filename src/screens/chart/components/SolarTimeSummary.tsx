@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Sun from 'lucide-react-native/icons/sun';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -21,7 +21,7 @@ export function SolarTimeSummary({ birth }: Props): ReactElement {
   const { t } = useTranslation('chart');
   const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
-  const derivation = useMemo(() => getDerivation(birth), [birth]);
+  const derivation = getDerivation(birth);
   const summary = t(
     birth.timeBasis === 'clock' ? 'derivation.summaryClock' : 'derivation.summary',
     {
