@@ -43,9 +43,15 @@ export function sortNameEntries(entries: NameEntry[]): NameEntry[] {
 }
 
 export function packNameIndex(sortedEntries: NameEntry[]): NameIndex {
+  const weights = sortedEntries.map(entry => entry.weight);
+  const blockMaxWeights: number[] = [];
+  for (let start = 0; start < weights.length; start += PACKED_BLOCK_SIZE) {
+    blockMaxWeights.push(Math.max(...weights.slice(start, start + PACKED_BLOCK_SIZE)));
+  }
   return {
     names: packList(sortedEntries.map(entry => entry.name)),
     targets: packIntegers(sortedEntries.map(entry => entry.target)),
-    weights: packIntegers(sortedEntries.map(entry => entry.weight)),
+    weights: packIntegers(weights),
+    blockMaxWeights: packIntegers(blockMaxWeights),
   };
 }

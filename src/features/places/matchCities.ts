@@ -1,5 +1,6 @@
 import { loadCityTable } from './cityTable';
 import { findNameRange, WEIGHT_PER_DECADE, type NameIndex } from './nameIndex';
+import { PACKED_BLOCK_SIZE } from './packedList';
 
 export type CityMatch = { cityIndex: number; score: number; index: NameIndex; nameIndex: number };
 
@@ -51,12 +52,23 @@ export function matchCities(key: string, areaIndexes?: Set<number>): CityMatch[]
     return matches;
   }
   const { cityNameIndexes } = loadCityTable();
+  // Metro turns each use of an import into a require call, which is too slow for this loop.
+  const blockSize = PACKED_BLOCK_SIZE;
   let scoreThreshold = 0;
   for (const index of cityNameIndexes) {
     const { start, exactEnd, end } = findNameRange(index, key);
-    const { targets, weights } = index;
+    const { targets, weights, blockMaxWeights } = index;
     for (let nameIndex = start; nameIndex < end; nameIndex++) {
-      const score = weights.charCodeAt(nameIndex) + (nameIndex < exactEnd ? EXACT_MATCH_BONUS : 0);
+      const bonus = nameIndex < exactEnd ? EXACT_MATCH_BONUS : 0;
+      const isBlockStart = nameIndex % blockSize === 0;
+      if (
+        isBlockStart &&
+        blockMaxWeights.charCodeAt(nameIndex / blockSize) + bonus <= scoreThreshold
+      ) {
+        nameIndex += blockSize - 1;
+        continue;
+      }
+      const score = weights.charCodeAt(nameIndex) + bonus;
       if (score <= scoreThreshold) {
         continue;
       }

@@ -12,6 +12,8 @@ export type NameIndex = {
   targets: string;
   /** Higher weights rank first. WEIGHT_PER_DECADE is a tenfold population. */
   weights: string;
+  /** The highest weight of each PACKED_BLOCK_SIZE names, so that a search can skip the block. */
+  blockMaxWeights: string;
 };
 
 export const WEIGHT_PER_DECADE = 10;

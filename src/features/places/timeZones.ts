@@ -1,3 +1,4 @@
+import { MS_PER_DAY, MS_PER_MINUTE, parseDayNumber, parseMinuteOfDay } from '../calendar';
 import { findFirstIndex } from './findFirstIndex';
 
 type TimeZoneTable = {
@@ -65,10 +66,8 @@ function getZoneHistory(tzName: string): ZoneHistory {
 
 /** Returns the rule in force at a clock time, or the rules before and after a gap or fold. */
 function findClockRules(tzName: string, date: string, time: string): ClockRule[] {
-  const clockSeconds = Date.parse(`${date}T${time}:00Z`) / 1000;
-  if (Number.isNaN(clockSeconds)) {
-    throw new RangeError(`date and time must be YYYY-MM-DD and HH:mm, received ${date} ${time}`);
-  }
+  const clockMs = parseDayNumber(date) * MS_PER_DAY + parseMinuteOfDay(time) * MS_PER_MINUTE;
+  const clockSeconds = clockMs / 1000;
   const { transitionSeconds, rules } = getZoneHistory(tzName);
 
   const index = findFirstIndex(0, transitionSeconds.length, candidate => {

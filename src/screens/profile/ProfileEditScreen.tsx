@@ -9,11 +9,11 @@ import { Screen } from '../../components/organisms/Screen';
 import { countSavedPeople, MAX_SAVED_PEOPLE } from '../../features/profile';
 import { createUuid, SELF_PROFILE_ID, type ProfileData } from '../../features/records';
 import { useConfirm } from '../../hooks/useConfirm';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useRecordActions } from '../../hooks/useRecordActions';
 import { useRecord, useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { ProfileForm } from './components/ProfileForm';
-import { useDiscardConfirmation } from './hooks/useDiscardConfirmation';
 import { useProfileForm } from './hooks/useProfileForm';
 
 /** Without a profileId, the screen adds a person. */

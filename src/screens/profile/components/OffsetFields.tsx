@@ -18,7 +18,7 @@ const MAX_OFFSET_TEXT_LENGTH = 12;
 
 /** The historical UTC offset, the question about a DST gap or fold, and the override. */
 export function OffsetFields({ form, clock }: Props): ReactElement {
-  const { t } = useTranslation('profile');
+  const { t } = useTranslation(['profile', 'chart']);
   const { draft, validation, visibleErrors, updateDraft } = form;
   const { birthTime, profile } = validation;
   const [firstOffsetMin] = clock.candidateOffsetsMin;
@@ -72,7 +72,7 @@ export function OffsetFields({ form, clock }: Props): ReactElement {
       {profile?.trueSolarTime ? (
         <Notice
           icon={Sun}
-          message={t('clock.solarTime', {
+          message={t('chart:derivation.summary', {
             clockTime: birthTime,
             solarTime: profile.trueSolarTime.slice(11, 16),
           })}

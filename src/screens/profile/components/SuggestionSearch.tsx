@@ -28,6 +28,7 @@ function SuggestionList({ data, onLayout }: FlatListProps<Suggestion>): ReactEle
       {Array.from(data ?? [], ({ title, subtitle, onPress }, index) => (
         <Touchable
           key={index}
+          testID="suggestion"
           aria-label={subtitle ? `${title}, ${subtitle}` : title}
           onPress={onPress}
           style={[styles.suggestion, { backgroundColor: colors.surface }]}

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from '../../../hooks/useConfirm';
+import { useConfirm } from './useConfirm';
 
 /** Asks before the screen is removed while isChanged. Returns a function that leaves without asking. */
 export function useDiscardConfirmation(isChanged: boolean): () => void {
