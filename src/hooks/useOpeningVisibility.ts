@@ -4,11 +4,10 @@ import { isOpeningDue } from '../features/fortune';
 import { getLocalDate } from '../services/device';
 import { usePreferences } from './usePreferences';
 import { useServices } from './useServices';
-import { useSession } from './useSession';
 
 type OpeningVisibility = { isVisible: boolean; dismiss: () => void };
 
-/** Returns the local date of the cold start or of the latest return to the foreground. */
+/** Returns the local date of the mount or of the latest return to the foreground. */
 function useActivationDate(): string {
   const { appState, clock } = useServices();
   const [activationDate, setActivationDate] = useState(() => getLocalDate(clock));
@@ -29,17 +28,15 @@ function useActivationDate(): string {
  * unless the user has hidden it. Midnight alone does not show it, so it never interrupts a task.
  */
 export function useOpeningVisibility(): OpeningVisibility {
-  const { uid } = useSession();
   const { openingHiddenUntil } = usePreferences();
   const activationDate = useActivationDate();
-  const activationKey = `${uid}/${activationDate}`;
-  const [dismissedKey, setDismissedKey] = useState<string | null>(null);
-  const dismiss = useCallback(() => setDismissedKey(activationKey), [activationKey]);
+  const [dismissedDate, setDismissedDate] = useState<string | null>(null);
+  const dismiss = useCallback(() => setDismissedDate(activationDate), [activationDate]);
 
-  const isVisible = dismissedKey !== activationKey;
+  const isVisible = dismissedDate !== activationDate;
   // Hidden counts as dismissed, so that clearing openingHiddenUntil in Settings does not navigate.
   if (isVisible && !isOpeningDue(activationDate, openingHiddenUntil)) {
-    setDismissedKey(activationKey);
+    setDismissedDate(activationDate);
   }
   return { isVisible, dismiss };
 }

@@ -14,7 +14,7 @@ export {
 } from './periodFortunes';
 export { getTone, sumFactors } from './scorePillar';
 export { listCompanionKeys } from './textKeys';
-export { AREAS } from './types';
+export { AREAS, SCORE_KINDS } from './types';
 export type {
   Area,
   DailyFortune,
@@ -24,6 +24,7 @@ export type {
   MonthlyFortune,
   ScoreKind,
   Tone,
+  YearGroup,
   YearlyFortune,
 } from './types';
 export { MAX_SCORE } from './weights';

@@ -16,11 +16,11 @@ function findYearLuckCycle(chart: Chart, solarYear: number): LuckCycle | null {
 
 export function computeMonthlyFortune(
   chart: Chart,
-  { pillar, startDate, endDate }: SolarMonth,
+  month: SolarMonth,
   loveStar: LoveStar = 'auto',
 ): MonthlyFortune {
-  const luckCycle = findLuckCycle(chart, startDate);
-  return { ...scorePillar(chart, pillar, loveStar, luckCycle), startDate, endDate };
+  const luckCycle = findLuckCycle(chart, month.startDate);
+  return { ...scorePillar(chart, month.pillar, loveStar, luckCycle), month };
 }
 
 /** Returns the fortunes of twelve solar months, from the one that contains date. */

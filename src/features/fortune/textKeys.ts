@@ -1,17 +1,19 @@
 import type { Chart } from '../chart';
-import { isYang, type ElementRole } from '../cycle';
+import type { ElementRole } from '../cycle';
 import { mapAreas } from './areas';
 import { readPillar } from './elementInfluences';
 import { getTone } from './scorePillar';
-import type {
-  Area,
-  CompanionKey,
-  DailyTextKeys,
-  Factor,
-  Fortune,
-  PassageKey,
-  RelationTopic,
-  Tone,
+import {
+  AREAS,
+  type Area,
+  type CompanionKey,
+  type DailyTextKeys,
+  type Factor,
+  type Fortune,
+  type PassageKey,
+  type RelationTopic,
+  type ScoredStar,
+  type Tone,
 } from './types';
 
 /** Whether a factor has a passage that agrees with a score of each tone. */
@@ -21,31 +23,35 @@ const PASSAGE_FILTERS: Record<Tone, (factor: Factor) => boolean> = {
   low: factor => factor.delta < 0,
 };
 
-function getRelationTopic(factor: Factor): RelationTopic {
+function getNatalTopic(factor: Factor): ScoredStar | RelationTopic {
+  if (factor.kind === 'star') {
+    return factor.key;
+  }
   return factor.delta > 0 ? 'harmony' : 'friction';
 }
 
-function getPassageKey(area: Area, factor: Factor, tone: Tone): PassageKey {
+/** A chart favours only two or three roles, so high scores distinguish both Ten Gods of each. */
+function getPassageTopic(factor: Factor, tone: Tone): string {
   if ('reading' in factor) {
-    return `${area}.${factor.reading.role}.${tone}`;
+    return tone === 'high' ? factor.reading.tenGod : factor.reading.role;
   }
-  // weights.ts gives a relation or a star a delta only in the areas that have its passage.
-  return `${area}.${factor.kind === 'star' ? factor.key : getRelationTopic(factor)}` as PassageKey;
+  return getNatalTopic(factor);
 }
 
 /**
  * Selects the passage of the strongest factor that agrees with the area's score. A stem's element
- * lasts two days, so on the second, the yin day, any other agreeing passage takes precedence.
+ * lasts two days, so each area gives precedence to its other factors on one of them, and adjacent
+ * areas do so on different days.
  */
 function selectPassageKey(fortune: Fortune, area: Area, stemRole: ElementRole): PassageKey {
   const tone = getTone(fortune.areaScores[area]);
-  const keys = fortune.areaFactors[area]
-    .filter(PASSAGE_FILTERS[tone])
-    .map(factor => getPassageKey(area, factor, tone));
-  if (isYang(fortune.pillar.stem)) {
-    return keys[0];
-  }
-  return keys.find(key => key !== `${area}.${stemRole}.${tone}`) ?? keys[0];
+  const factors = fortune.areaFactors[area].filter(PASSAGE_FILTERS[tone]);
+  const skipsStem = (fortune.pillar.stem + AREAS.indexOf(area)) % 2 === 1;
+  const isSkipped = (factor: Factor): boolean =>
+    skipsStem && 'reading' in factor && factor.reading.role === stemRole;
+  const selectedFactor = factors.find(factor => !isSkipped(factor)) ?? factors[0];
+  // weights.ts gives a relation or a star a delta only in the areas that have its passage.
+  return `${area}.${tone}.${getPassageTopic(selectedFactor, tone)}` as PassageKey;
 }
 
 /** Friction with the natal day branch takes precedence over the usual fault of the day's Ten God. */
@@ -77,7 +83,7 @@ function getCompanionKey(factor: Factor): CompanionKey {
   if ('reading' in factor) {
     return `${factor.reading.element}.${factor.delta > 0 ? 'helpful' : 'taxing'}`;
   }
-  return factor.kind === 'star' ? factor.key : getRelationTopic(factor);
+  return getNatalTopic(factor);
 }
 
 /** Returns the companion's distinct remarks on the factors of the total, strongest first. */

@@ -1,25 +1,28 @@
-import type { Direction, LuckCycle, LuckyColour, PillarPosition } from '../chart';
+import type { SolarMonth } from '../calendar';
+import type { LuckCycle, LuckyColour, PillarPosition } from '../chart';
+import type { Direction } from '../compass';
 import type { BranchRelation, Element, ElementRole, Pillar, TenGod } from '../cycle';
 import type { DoubleHour } from '../hours';
 import type { Preferences } from '../records';
 
 export const AREAS = ['love', 'career', 'wealth', 'health', 'social'] as const;
 export type Area = (typeof AREAS)[number];
-export type ScoreKind = 'total' | Area;
+export const SCORE_KINDS = ['total', ...AREAS] as const;
+export type ScoreKind = (typeof SCORE_KINDS)[number];
 
 export type Tone = 'high' | 'steady' | 'low';
 
 /** 'auto' reads love from Wealth for a man and from Officer for a woman. */
 export type LoveStar = Preferences['loveStar'];
 
-type StarsByArea = {
-  love: 'peach_blossom' | 'red_phoenix';
-  career: 'academic' | 'travelling_horse';
-  wealth: 'prosperity';
-  health: 'goat_blade';
-  social: 'nobleman';
-};
-export type ScoredStar = StarsByArea[Area];
+export type ScoredStar =
+  | 'nobleman'
+  | 'academic'
+  | 'prosperity'
+  | 'peach_blossom'
+  | 'red_phoenix'
+  | 'travelling_horse'
+  | 'goat_blade';
 
 /** A stem, or the main hidden stem of a branch, as seen from the Day Master. */
 export type StemReading = { element: Element; role: ElementRole; tenGod: TenGod };
@@ -62,10 +65,16 @@ export type Fortune = {
 
 export type RelationTopic = 'harmony' | 'friction';
 
+/** An area, the tone of its score and the topic of a factor. */
 export type PassageKey =
-  | `${Area}.${ElementRole}.${Tone}`
-  | `${Exclude<Area, 'wealth'>}.${RelationTopic}`
-  | { [Key in Area]: `${Key}.${StarsByArea[Key]}` }[Area];
+  | `${Area}.high.${TenGod}`
+  | `${Area}.${'steady' | 'low'}.${ElementRole}`
+  | `${Exclude<Area, 'wealth'>}.${'high.harmony' | 'low.friction'}`
+  | `love.high.${'peach_blossom' | 'red_phoenix'}`
+  | `career.high.${'academic' | 'travelling_horse'}`
+  | 'wealth.high.prosperity'
+  | 'health.low.goat_blade'
+  | 'social.high.nobleman';
 
 export type CompanionKey = `${Element}.${'helpful' | 'taxing'}` | RelationTopic | ScoredStar;
 
@@ -86,11 +95,7 @@ export type DailyLuckyItems = {
 
 export type DailyFortune = Fortune & DailyLuckyItems & { date: string; textKeys: DailyTextKeys };
 
-export type MonthlyFortune = Fortune & {
-  startDate: string;
-  /** The next month's startDate. */
-  endDate: string;
-};
+export type MonthlyFortune = Fortune & { month: SolarMonth };
 
 export type YearlyFortune = Fortune & { solarYear: number };
 

@@ -18,11 +18,11 @@ export const ELEMENT_MULTIPLIERS = {
   luck_branch_element: 0.35,
 };
 /** The fraction of an element's points that each area receives. */
-export const AREA_ELEMENT_MULTIPLIER = 0.75;
+export const AREA_ELEMENT_MULTIPLIER = 0.7;
 
 export const RULER_POINTS = {
-  stem_ruler: { favorable: 11, unfavorable: 4 },
-  branch_ruler: { favorable: 7, unfavorable: 2 },
+  stem_ruler: { favorable: 9, unfavorable: 4 },
+  branch_ruler: { favorable: 5, unfavorable: 2 },
 };
 
 /** The Ten Gods that govern each area. Those of love are in LOVE_RULES. */

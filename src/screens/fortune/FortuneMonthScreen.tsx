@@ -1,0 +1,25 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Screen } from '../../components/organisms/Screen';
+import type { SolarMonth } from '../../features/calendar';
+import { computeMonthlyFortune } from '../../features/fortune';
+import { useFortuneSubject } from '../../hooks/useFortuneSubject';
+import { useTerms } from '../../hooks/useTerms';
+import { PeriodDetail } from './components/PeriodDetail';
+import { useMonthFormatter } from './components/useMonthFormatter';
+
+export type FortuneMonthParams = { month: SolarMonth };
+
+export function FortuneMonthScreen({ route }: StaticScreenProps<FortuneMonthParams>): ReactElement {
+  const { getTermName } = useTerms();
+  const formatMonth = useMonthFormatter();
+  const subject = useFortuneSubject();
+  const { month } = route.params;
+  return (
+    <Screen eyebrow={getTermName('concept.monthly_pillar')} title={formatMonth(month)}>
+      {subject && (
+        <PeriodDetail fortune={computeMonthlyFortune(subject.chart, month, subject.loveStar)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/atoms/AppText';
+import { ProgressBar } from '../../../components/atoms/ProgressBar';
+import { Row, Stack } from '../../../components/atoms/Stack';
+import { MAX_SCORE, type Area, type YearlyFortune } from '../../../features/fortune';
+import { AREA_COLORS, AreaIcon } from './AreaIcon';
+
+type Props = { area: Area; fortunes: YearlyFortune[] };
+
+/** One area's score in each year, in columns. The higher score has the area's colour. */
+export function AreaComparison({ area, fortunes }: Props): ReactElement {
+  const { t } = useTranslation('fortune');
+  const highestScore = Math.max(...fortunes.map(fortune => fortune.areaScores[area]));
+  return (
+    <Stack gap="xxs">
+      <Row gap="xs" justify="center">
+        <AreaIcon area={area} size="smallIcon" />
+        <AppText variant="label">{t(`areas.${area}`)}</AppText>
+      </Row>
+      <Row gap="lg">
+        {fortunes.map(({ solarYear, areaScores }) => (
+          <Row key={solarYear} gap="xs" isFlexible>
+            <AppText aria-hidden variant="bodyStrong">
+              {areaScores[area]}
+            </AppText>
+            <Stack isFlexible>
+              <ProgressBar
+                label={String(solarYear)}
+                value={areaScores[area]}
+                maxValue={MAX_SCORE}
+                color={areaScores[area] === highestScore ? AREA_COLORS[area] : 'outline'}
+              />
+            </Stack>
+          </Row>
+        ))}
+      </Row>
+    </Stack>
+  );
+}
