@@ -45,8 +45,7 @@ export async function validatePhoto(base64: string): Promise<Buffer> {
   return jpeg;
 }
 
-/** Decodes jpeg in memory, upright and downscaled. */
-export async function decodePhoto(jpeg: Buffer): Promise<RgbImage> {
+async function decodeJpeg(jpeg: Buffer): Promise<RgbImage> {
   const { data, info } = await sharp(jpeg, { limitInputPixels: MAX_PIXEL_COUNT, failOn: 'error' })
     .autoOrient()
     .resize(ANALYSIS_LONG_EDGE_PX, ANALYSIS_LONG_EDGE_PX, {
@@ -58,4 +57,16 @@ export async function decodePhoto(jpeg: Buffer): Promise<RgbImage> {
     .toBuffer({ resolveWithObject: true })
     .catch(() => rejectPhoto('corrupt_file'));
   return { pixels: data, width: info.width, height: info.height };
+}
+
+let previousDecodeSettled = Promise.resolve();
+
+/**
+ * Decodes jpeg in memory, upright and downscaled. Calls run one at a time, because a progressive
+ * JPEG at the pixel limit needs about 380 MiB and four of them would exceed the instance's memory.
+ */
+export function decodePhoto(jpeg: Buffer): Promise<RgbImage> {
+  const image = previousDecodeSettled.then(() => decodeJpeg(jpeg));
+  previousDecodeSettled = Promise.allSettled([image]).then(() => undefined);
+  return image;
 }
