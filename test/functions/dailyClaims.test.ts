@@ -15,6 +15,12 @@ function claimAd(requestId, dayOffset = 0) {
   return user.claimPoints({ reason: 'ad', localDate: getUtcDate(dayOffset), requestId });
 }
 
+async function claimAds(adCount) {
+  for (let adIndex = 0; adIndex < adCount; adIndex++) {
+    await claimAd(`ad-${adIndex}`);
+  }
+}
+
 describe('check-in', () => {
   test('a second claim for the same date is refused and leaves the balance unchanged', async () => {
     await checkIn();
@@ -55,19 +61,23 @@ describe('ad reward', () => {
     await expect(claimAd('first')).resolves.toEqual({ pointBalance: 20 });
   });
 
+  test('concurrent claims for the last reward of the day award once', async () => {
+    await claimAds(4);
+
+    await Promise.allSettled([claimAd('first'), claimAd('second')]);
+
+    expect(await readLedgerSummary(user.uid)).toMatchObject({ pointBalance: 100, entryCount: 5 });
+  });
+
   describe('at the daily limit', () => {
-    beforeEach(async () => {
-      for (const requestId of ['a', 'b', 'c', 'd', 'e']) {
-        await claimAd(requestId);
-      }
-    });
+    beforeEach(() => claimAds(5));
 
     test('a further claim is refused', async () => {
-      await expectRefusal(claimAd('f'), 'daily_limit');
+      await expectRefusal(claimAd('further'), 'daily_limit');
     });
 
     test('a claim for another date is accepted', async () => {
-      await expect(claimAd('f', -1)).resolves.toEqual({ pointBalance: 120 });
+      await expect(claimAd('further', -1)).resolves.toEqual({ pointBalance: 120 });
     });
   });
 });
