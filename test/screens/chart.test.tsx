@@ -2,15 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createSeededAccount } from '../../dev/seedAccount';
 import { KUALA_LUMPUR_PROFILE, seedProfiles, UNKNOWN_TIME_PROFILE } from '../../dev/seedProfiles';
-import {
-  acceptWelcome,
-  fillField,
-  openTab,
-  pressControl,
-  renderApp,
-  signIn,
-  t,
-} from '../support/renderApp';
+import { acceptWelcome, fillField, openTab, renderApp, signIn, t } from '../support/renderApp';
 
 async function openChart(profiles = {}) {
   const account = await createSeededAccount({ openingHiddenUntil: '2099-01-01' });

@@ -1,7 +1,8 @@
 import { getCyclePillar, getMonthPillar, getYearPillar, type Pillar } from '../cycle';
 import { getCalendarYear } from './calendarTable';
-import { MS_PER_DAY } from './dates';
+import { MS_PER_DAY, MS_PER_SECOND } from './dates';
 import { locateSolarMonth, type SolarMonthPosition } from './solarMonths';
+import { getChinaDayNumber } from './solarTerms';
 
 /** 1970-01-01 was a 辛巳 day. */
 const EPOCH_CYCLE_INDEX = 17;
@@ -20,7 +21,7 @@ export function getDayPillar(dayNumber: number): Pillar {
 
 /** Returns the day number, in UTC+8, of a solar term (0 = 小寒) of a Gregorian year. */
 export function getSolarTermDayNumber(year: number, termIndex: number): number {
-  return getCalendarYear(year).termDayNumbers[termIndex];
+  return getChinaDayNumber(getCalendarYear(year).termUnixSeconds[termIndex] * MS_PER_SECOND);
 }
 
 /**
@@ -30,20 +31,21 @@ export function getSolarTermDayNumber(year: number, termIndex: number): number {
 export function getCalendarDay(dayNumber: number): CalendarDay {
   const midnight = new Date(dayNumber * MS_PER_DAY);
   const year = midnight.getUTCFullYear();
-  const { termDayNumbers } = getCalendarYear(year);
+  // Each Gregorian month has two terms: a 节 in its first half and the other in its second.
   const monthTermIndex = midnight.getUTCMonth() * 2;
-  const hasMonthStarted = dayNumber >= termDayNumbers[monthTermIndex];
+  const nearestTermIndex = midnight.getUTCDate() < 15 ? monthTermIndex : monthTermIndex + 1;
+  const nearestTermDayNumber = getSolarTermDayNumber(year, nearestTermIndex);
+  const isBeforeMonthTerm = nearestTermIndex === monthTermIndex && dayNumber < nearestTermDayNumber;
   const { solarYear, monthIndex } = locateSolarMonth(
     year,
-    hasMonthStarted ? monthTermIndex : monthTermIndex - 2,
+    isBeforeMonthTerm ? monthTermIndex - 2 : monthTermIndex,
   );
-  const termIndex = termDayNumbers.indexOf(dayNumber, monthTermIndex);
   return {
     solarYear,
     monthIndex,
     yearPillar: getYearPillar(solarYear),
     monthPillar: getMonthPillar(solarYear, monthIndex),
     dayPillar: getDayPillar(dayNumber),
-    termIndex: termIndex === -1 ? null : termIndex,
+    termIndex: dayNumber === nearestTermDayNumber ? nearestTermIndex : null,
   };
 }

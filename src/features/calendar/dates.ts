@@ -7,6 +7,7 @@ dayjs.extend(utc);
 
 export const MIN_YEAR = 1900;
 export const MAX_YEAR = 2100;
+export const MS_PER_SECOND = 1000;
 export const MS_PER_MINUTE = 60_000;
 export const MS_PER_DAY = 86_400_000;
 

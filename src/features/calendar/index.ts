@@ -1,6 +1,7 @@
 export { getCalendarDay, getDayPillar, getSolarTermDayNumber } from './calendarDays';
 export type { CalendarDay } from './calendarDays';
-export type { CalendarTable, CalendarYear } from './calendarTable';
+export { FIRST_TABLE_YEAR, LAST_TABLE_YEAR } from './calendarTable';
+export type { CalendarYear } from './calendarTable';
 export {
   addDays,
   addMonths,
@@ -31,4 +32,5 @@ export {
   getSolarTermInstantMs,
   LICHUN_TERM_INDEX,
   SOLAR_TERM_COUNT,
+  solveSolarTerm,
 } from './solarTerms';

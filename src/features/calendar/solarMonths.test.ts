@@ -9,12 +9,26 @@ import {
   getSolarTermInstantMs,
   listSolarMonths,
   parseDayNumber,
+  solveSolarTerm,
 } from '.';
 
 const LICHUN_2024_MS = getSolarTermInstantMs(2024, 2);
 
 test('a solar term is returned as a UTC instant', () => {
   expect(formatDateTime(LICHUN_2024_MS)).toMatch(/^2024-02-04T08:27/);
+});
+
+test('the table holds the instants that the solver finds', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 1900, max: 2100 }), fc.nat(23), (year, termIndex) => {
+      expect(getSolarTermInstantMs(year, termIndex)).toBe(solveSolarTerm(year, termIndex) * 1000);
+    }),
+    { seed: 1, numRuns: 1000 },
+  );
+});
+
+test('the months of a year beyond the table are solved', () => {
+  expect(listSolarMonths(2130)[0].startDate).toMatch(/^2130-02-0[345]$/);
 });
 
 test('the solar year starts at the instant of Lichun', () => {
@@ -57,7 +71,7 @@ test.each([
   expect(getCalendarDay(parseDayNumber(date)).termIndex).toBe(expected);
 });
 
-test('the table gives each date the month that the solver finds at its end in UTC+8', () => {
+test('each date has the solar month of its last instant in UTC+8', () => {
   fc.assert(
     fc.property(dayNumberArbitrary, dayNumber => {
       const endOfDayMs = Date.parse(`${formatDayNumber(dayNumber)}T23:59:59.999+08:00`);

@@ -1,8 +1,7 @@
 import {
   findSolarMonth,
-  formatDateTime,
+  getClockReading,
   getDaysInMonth,
-  joinDate,
   MS_PER_DAY,
   parseDayNumber,
   splitDate,
@@ -21,10 +20,13 @@ const MS_PER_YEAR = 365.2425 * MS_PER_DAY;
 
 /** Returns firstDate and its tenth anniversaries. 29 February becomes the 28th in a common year. */
 function listCycleBoundaries(firstDate: string): string[] {
-  const { year: firstYear, month, day } = splitDate(firstDate);
+  const firstYear = splitDate(firstDate).year;
+  const monthAndDay = firstDate.slice(5);
   return Array.from({ length: LUCK_CYCLE_COUNT + 1 }, (_, cycleIndex) => {
     const year = firstYear + cycleIndex * YEARS_PER_CYCLE;
-    return joinDate({ year, month, day: Math.min(day, getDaysInMonth(year, month)) });
+    return monthAndDay === '02-29'
+      ? `${year}-02-${getDaysInMonth(year, 2)}`
+      : `${year}-${monthAndDay}`;
   });
 }
 
@@ -36,7 +38,7 @@ export function computeLuck(gender: Gender, moment: BirthMoment, month: SolarMon
     : moment.instantMs - month.startMs;
   const luckStartAgeYears = termDistanceMs / MS_PER_LUCK_YEAR;
   const boundaries = listCycleBoundaries(
-    formatDateTime(moment.clockMs + luckStartAgeYears * MS_PER_YEAR),
+    getClockReading(moment.clockMs + luckStartAgeYears * MS_PER_YEAR).date,
   );
   const step = isForward ? 1 : -1;
 

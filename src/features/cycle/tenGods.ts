@@ -1,5 +1,4 @@
-import { ELEMENT_ROLES, getElementRole } from './elements';
-import { getStemElement, isYang } from './stemsAndBranches';
+import { STEM_COUNT } from './stemsAndBranches';
 
 /** Two per element role, in the order of ELEMENT_ROLES: same polarity, then opposite polarity. */
 export const TEN_GODS = [
@@ -18,7 +17,9 @@ export type TenGod = (typeof TEN_GODS)[number];
 
 /** Returns what stem is to dayMaster: 辛 (yin Metal) is the Direct Officer of 甲 (yang Wood). */
 export function getTenGod(dayMaster: number, stem: number): TenGod {
-  const role = getElementRole(getStemElement(dayMaster), getStemElement(stem));
-  const polarityOffset = isYang(dayMaster) === isYang(stem) ? 0 : 1;
-  return TEN_GODS[ELEMENT_ROLES.indexOf(role) * 2 + polarityOffset];
+  const dayPolarity = dayMaster % 2;
+  const stemPolarity = stem % 2;
+  // The yang stems of the two elements are two apart for each step of the generating order.
+  const roleOffset = (stem - stemPolarity - (dayMaster - dayPolarity) + STEM_COUNT) % STEM_COUNT;
+  return TEN_GODS[roleOffset + (dayPolarity === stemPolarity ? 0 : 1)];
 }
