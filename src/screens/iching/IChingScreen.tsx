@@ -11,7 +11,7 @@ import { Screen } from '../../components/organisms/Screen';
 import type { CoinFace } from '../../features/iching';
 import { FIELD_LIMITS } from '../../features/records';
 import { useConfirm } from '../../hooks/useConfirm';
-import { useDiscardConfirmation } from '../profile/hooks/useDiscardConfirmation';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { CastingBoard } from './components/CastingBoard';
 import { CastingControls, type CastingMethod } from './components/CastingControls';
 import { useCastingDraft } from './useCastingDraft';

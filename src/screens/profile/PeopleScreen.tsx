@@ -16,24 +16,15 @@ import {
   searchPeople,
   sortPeople,
 } from '../../features/profile';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useRecords } from '../../hooks/useRecords';
+import { useSortedProfiles } from '../../hooks/useSortedProfiles';
 import { PersonRow } from './components/PersonRow';
 
 export function PeopleScreen(): ReactElement {
   const { t } = useTranslation(['profile', 'common']);
   const navigation = useNavigation();
-  const { locale } = useFormatters();
-  const profiles = useRecords('profiles');
+  const profiles = useSortedProfiles();
   const [query, setQuery] = useState('');
-  const sortedProfiles = useMemo(() => {
-    const collator = new Intl.Collator(locale);
-    return sortPeople(profiles, (first, second) => collator.compare(first, second));
-  }, [profiles, locale]);
-  const matchingProfiles = useMemo(
-    () => searchPeople(sortedProfiles, query),
-    [sortedProfiles, query],
-  );
+  const matchingProfiles = useMemo(() => searchPeople(profiles, query), [profiles, query]);
   const savedCount = countSavedPeople(profiles);
   const isSearchable = savedCount > 0 || query !== '';
 
