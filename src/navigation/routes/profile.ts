@@ -2,9 +2,12 @@ import { PeopleScreen } from '../../screens/profile/PeopleScreen';
 import { ProfileEditScreen } from '../../screens/profile/ProfileEditScreen';
 import type { RouteTable } from '../routeTable';
 
-export type ProfileParams = { People: undefined; ProfileEdit: { profileId?: string } | undefined };
+export type ProfileRouteParams = {
+  People: undefined;
+  ProfileEdit: { profileId?: string } | undefined;
+};
 
-export const profileRoutes: RouteTable<ProfileParams> = {
+export const profileRoutes: RouteTable<ProfileRouteParams> = {
   People: () => PeopleScreen,
   ProfileEdit: () => ProfileEditScreen,
 };
