@@ -66,7 +66,7 @@ describe('submitting a palm photo', () => {
     await pressControl(t('photo:capture.shutter'));
     await pressControl(t('photo:review.submitFree'));
 
-    await screen.findByText(/couldn't find a palm/);
+    await screen.findByText(/couldn’t find a palm/);
     await pressControl(t('photo:review.retake'));
 
     expect(await screen.findByTestId('camera-view')).toBeOnTheScreen();
