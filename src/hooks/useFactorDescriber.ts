@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { Factor } from '../features/fortune';
+import { getFactorTermId, type Factor } from '../features/fortune';
 import type { TermId } from '../features/glossary';
 import { useTerms } from './useTerms';
 
@@ -9,24 +9,20 @@ type FactorDescription = { termId: TermId; sentence: string };
 export function useFactorDescriber(): (factor: Factor) => FactorDescription {
   const { t } = useTranslation('fortune');
   const { getTermName } = useTerms();
-  return factor => {
+
+  function getSentence(factor: Factor): string {
     switch (factor.kind) {
       case 'element':
-        return {
-          termId: `tenGod.${factor.reading.tenGod}`,
-          sentence: t(`factors.${factor.key}.${factor.delta > 0 ? 'helpful' : 'taxing'}`, {
-            element: getTermName(`element.${factor.reading.element}`),
-          }),
-        };
-      case 'ten_god':
-        return { termId: `tenGod.${factor.reading.tenGod}`, sentence: t(`factors.${factor.key}`) };
+        return t(`factors.${factor.key}.${factor.delta > 0 ? 'helpful' : 'taxing'}`, {
+          element: getTermName(`element.${factor.reading.element}`),
+        });
       case 'relation':
-        return {
-          termId: `relation.${factor.key}`,
-          sentence: t(`factors.${factor.key}`, { pillar: t(`natalPillars.${factor.position}`) }),
-        };
+        return t(`factors.${factor.key}`, { pillar: t(`natalPillars.${factor.position}`) });
+      case 'ten_god':
       case 'star':
-        return { termId: `star.${factor.key}`, sentence: t(`factors.${factor.key}`) };
+        return t(`factors.${factor.key}`);
     }
-  };
+  }
+
+  return factor => ({ termId: getFactorTermId(factor), sentence: getSentence(factor) });
 }

@@ -1,5 +1,7 @@
 export { findBestByArea, getFactors, getScore } from './areas';
 export { computeDailyFortune, listPlannerFortunes } from './dailyFortune';
+export { EVEN_ELEMENT_SHARE } from './elementInfluences';
+export { getFactorTermId } from './factorTerms';
 export {
   findDifferingLunarBranch,
   getDayPeriod,

@@ -8,10 +8,10 @@ import { Screen } from '../../components/organisms/Screen';
 import { findPillarRelations, listPillarDetails } from '../../features/chart';
 import type { Profile } from '../../features/records';
 import { useChart } from '../../hooks/useChart';
+import { useChartProfile } from '../../hooks/useChartProfile';
 import { PillarDetailCard } from './components/PillarDetailCard';
 import { RelationDiagram } from './components/RelationDiagram';
 import { UnknownTimeNotice } from './components/UnknownTimeNotice';
-import { useChartProfile } from './useChartProfile';
 
 type Props = StaticScreenProps<{ profileId: string }>;
 

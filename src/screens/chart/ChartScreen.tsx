@@ -10,12 +10,14 @@ import { Button } from '../../components/atoms/Button';
 import { IconButton } from '../../components/atoms/IconButton';
 import { Disclaimer } from '../../components/molecules/Disclaimer';
 import { ListRow } from '../../components/molecules/ListRow';
+import { PersonPicker } from '../../components/organisms/PersonPicker';
 import { Screen } from '../../components/organisms/Screen';
 import { createBirthInput } from '../../features/chart';
 import { REPORT_PRICE_POINTS } from '../../features/points';
 import type { Profile } from '../../features/records';
 import { useAccount } from '../../hooks/useAccount';
 import { useChart } from '../../hooks/useChart';
+import { useChartProfile } from '../../hooks/useChartProfile';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useSortedProfiles } from '../../hooks/useSortedProfiles';
@@ -26,12 +28,10 @@ import { InfluencesCard } from './components/InfluencesCard';
 import { KuaCard } from './components/KuaCard';
 import { LuckCyclesCard } from './components/LuckCyclesCard';
 import { LuckyItemsCard } from './components/LuckyItemsCard';
-import { PersonPicker } from './components/PersonPicker';
 import { PillarGrid } from './components/PillarGrid';
 import { PortraitCard } from './components/PortraitCard';
 import { SolarTimeSummary } from './components/SolarTimeSummary';
 import { UnknownTimeNotice } from './components/UnknownTimeNotice';
-import { useChartProfile } from './useChartProfile';
 
 type Props = StaticScreenProps<{ profileId?: string } | undefined>;
 

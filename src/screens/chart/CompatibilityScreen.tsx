@@ -7,12 +7,12 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/atoms/AppText';
 import { IconButton } from '../../components/atoms/IconButton';
 import { EmptyState } from '../../components/molecules/EmptyState';
+import { PersonPicker } from '../../components/organisms/PersonPicker';
 import { Screen } from '../../components/organisms/Screen';
 import type { Profile } from '../../features/records';
+import { useChartProfile } from '../../hooks/useChartProfile';
 import { useSortedProfiles } from '../../hooks/useSortedProfiles';
 import { CompatibilityResult } from './components/CompatibilityResult';
-import { PersonPicker } from './components/PersonPicker';
-import { useChartProfile } from './useChartProfile';
 
 type Props = StaticScreenProps<{ profileId?: string } | undefined>;
 
@@ -29,7 +29,7 @@ export function CompatibilityScreen({ route }: Props): ReactElement {
     otherProfiles.find(profile => profile.id === secondId) ?? otherProfiles[0];
   const addPersonAction = {
     label: t('profile:people.add'),
-    onPress: () => navigation.navigate('ProfileEdit', {}),
+    onPress: () => navigation.navigate('ProfileEdit'),
   };
 
   return (

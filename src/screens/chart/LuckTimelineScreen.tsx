@@ -9,13 +9,13 @@ import { splitDate } from '../../features/calendar';
 import { findLuckCycle, listSolarYears } from '../../features/chart';
 import type { Profile } from '../../features/records';
 import { useChart } from '../../hooks/useChart';
+import { useChartProfile } from '../../hooks/useChartProfile';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 import { PeriodPicker, type PeriodOption } from './components/PeriodPicker';
 import { TransitCard } from './components/TransitCard';
 import { UnknownTimeNotice } from './components/UnknownTimeNotice';
 import { YearTimeline } from './components/YearTimeline';
-import { useChartProfile } from './useChartProfile';
 
 type Props = StaticScreenProps<{ profileId: string; cycleIndex?: number }>;
 

@@ -4,9 +4,9 @@ import { Screen } from '../../components/organisms/Screen';
 import type { SolarMonth } from '../../features/calendar';
 import { computeMonthlyFortune } from '../../features/fortune';
 import { useFortuneSubject } from '../../hooks/useFortuneSubject';
+import { useMonthFormatter } from '../../hooks/useMonthFormatter';
 import { useTerms } from '../../hooks/useTerms';
 import { PeriodDetail } from './components/PeriodDetail';
-import { useMonthFormatter } from './components/useMonthFormatter';
 
 export type FortuneMonthParams = { month: SolarMonth };
 

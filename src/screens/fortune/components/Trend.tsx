@@ -7,10 +7,10 @@ import { SectionTitle } from '../../../components/molecules/SectionTitle';
 import type { SolarMonth } from '../../../features/calendar';
 import { listTrendFortunes, type Area } from '../../../features/fortune';
 import type { FortuneSubject } from '../../../hooks/useFortuneSubject';
+import { useMonthFormatter } from '../../../hooks/useMonthFormatter';
 import { PeriodRow } from './PeriodRow';
 import { TrendChart } from './TrendChart';
 import { TrendLegend } from './TrendLegend';
-import { useMonthFormatter } from './useMonthFormatter';
 
 type Props = { subject: FortuneSubject; date: string };
 

@@ -1,6 +1,6 @@
-import type { Profile } from '../../features/records';
-import { useRecord } from '../../hooks/useRecords';
-import { useSelfProfile } from '../../hooks/useSelfProfile';
+import type { Profile } from '../features/records';
+import { useRecord } from './useRecords';
+import { useSelfProfile } from './useSelfProfile';
 
 /** Returns the profile with profileId, or the user's own when none is given or it was deleted. */
 export function useChartProfile(profileId: string | undefined): Profile | undefined {

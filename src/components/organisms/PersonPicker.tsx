@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChipGroup } from '../../../components/molecules/ChipGroup';
-import { Notice } from '../../../components/molecules/Notice';
-import { SearchField } from '../../../components/molecules/SearchField';
-import { searchPeople } from '../../../features/profile';
-import type { Profile } from '../../../features/records';
+import { ChipGroup } from '../molecules/ChipGroup';
+import { Notice } from '../molecules/Notice';
+import { SearchField } from '../molecules/SearchField';
+import { searchPeople } from '../../features/profile';
+import type { Profile } from '../../features/records';
 
 type Props = {
   /** Read by screen readers. */

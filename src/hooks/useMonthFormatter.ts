@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import type { SolarMonth } from '../../../features/calendar';
-import { useFormatters } from '../../../hooks/useFormatters';
+import type { SolarMonth } from '../features/calendar';
+import { useFormatters } from './useFormatters';
 
 /** Returns a function that labels a solar month by its dates: '7 Nov – 7 Dec'. */
 export function useMonthFormatter(): (month: SolarMonth) => string {
