@@ -5,12 +5,12 @@ import { useSelfProfile } from '../hooks/useSelfProfile';
 import { useServices } from '../hooks/useServices';
 import { useSession } from '../hooks/useSession';
 import { AccountLoadingScreen } from '../screens/auth/AccountLoadingScreen';
-import { SignInScreen } from '../screens/auth/SignInScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { ProfileSetupScreen } from '../screens/profile/ProfileSetupScreen';
 import { useTheme } from '../theme';
 import { MainNavigator } from './MainNavigator';
 import { selectRootScreen, type RootScreenName } from './selectRootScreen';
+import { SignInNavigator } from './SignInNavigator';
 
 const Stack = createNativeStackNavigator();
 
@@ -34,7 +34,7 @@ export function RootNavigator(): ReactElement {
 
   const screenRenderers: Record<RootScreenName, () => ReactElement> = {
     Welcome: () => <WelcomeScreen />,
-    SignIn: () => <SignInScreen />,
+    SignIn: () => <SignInNavigator />,
     AccountLoading: () => <AccountLoadingScreen />,
     ProfileSetup: () => <ProfileSetupScreen />,
     Main: () => (

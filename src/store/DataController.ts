@@ -15,7 +15,7 @@ import {
 import { LocalAccount } from './LocalAccount';
 import { Persistence, type PersistedStore } from './Persistence';
 import { resolvePreferences, type ResolvedPreferences } from './resolvePreferences';
-import { loadSessionStore, type SessionState } from './sessionStore';
+import { loadSessionStore, type SessionEndReason, type SessionState } from './sessionStore';
 
 type DataServices = SyncServices &
   Pick<AppServices, 'firebase' | 'storage' | 'getDeviceLanguageTags'>;
@@ -85,7 +85,7 @@ export class DataController {
 
   /** Unsent changes stay on the device until the same user signs in again. */
   signOut(): Promise<void> {
-    return this.endSession({ isAccountDeleted: false });
+    return this.endSession(null);
   }
 
   async deleteAccount(): Promise<void> {
@@ -97,12 +97,12 @@ export class DataController {
       void account?.syncEngine.syncNow();
       throw error;
     }
-    await this.endSession({ isAccountDeleted: true });
+    await this.endSession('deleted');
   }
 
-  private endSession(options: { isAccountDeleted: boolean }): Promise<void> {
+  private endSession(reason: SessionEndReason): Promise<void> {
     return this.transitionQueue.runTask(async () => {
-      await Promise.all([this.closeAccount(options), signOut(this.services.firebase.auth)]);
+      await Promise.all([this.closeAccount(reason), signOut(this.services.firebase.auth)]);
     });
   }
 
@@ -112,8 +112,7 @@ export class DataController {
       if (uid === activeUid) {
         return;
       }
-      this.session.setState({ hasSessionExpired: uid === null });
-      await this.closeAccount({ isAccountDeleted: false });
+      await this.closeAccount(uid === null ? 'expired' : null);
       if (uid) {
         await this.openAccount(uid);
       }
@@ -127,7 +126,7 @@ export class DataController {
     const syncEngine = new SyncEngine(api, stores, services, {
       getLanguage: () => this.getPreferences().language,
       flushStorage: () => this.persistence.storage.flush(),
-      onAccountDeleted: () => void this.endSession({ isAccountDeleted: true }),
+      onAccountDeleted: () => void this.endSession('deleted'),
     });
     const local = new LocalAccount(stores, session, syncEngine, services);
     const online = new OnlineActions(api, stores, syncEngine, services);
@@ -138,7 +137,7 @@ export class DataController {
     if (unsyncedPreferences) {
       local.updatePreferences(unsyncedPreferences);
     }
-    session.setState({ uid, unsyncedPreferences: null });
+    session.setState({ uid, sessionEndReason: null, unsyncedPreferences: null });
     this.activeAccount.setState({ uid, api, stores, syncEngine, local, online }, true);
   }
 
@@ -148,16 +147,17 @@ export class DataController {
     account?.stores.detach();
   }
 
-  private async closeAccount({ isAccountDeleted }: { isAccountDeleted: boolean }): Promise<void> {
+  private async closeAccount(reason: SessionEndReason): Promise<void> {
     const account = this.activeAccount.getState();
     if (!account) {
       return;
     }
     const { language, theme } = this.getPreferences();
-    const keepsOutbox = !isAccountDeleted && account.stores.outbox.getState().entries.length > 0;
+    const keepsOutbox = reason !== 'deleted' && account.stores.outbox.getState().entries.length > 0;
     this.stopActiveAccount();
     this.session.setState({
       uid: null,
+      sessionEndReason: reason,
       referralCode: null,
       devicePreferences: { language, theme },
     });

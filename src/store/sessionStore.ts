@@ -1,13 +1,15 @@
 import type { Preferences } from '../features/records';
 import type { PersistedStore, Persistence } from './Persistence';
 
+export type SessionEndReason = 'expired' | 'deleted' | null;
+
 /** The state that belongs to the device rather than to an account. */
 export type SessionState = {
   hasAcceptedWelcome: boolean;
   /** The signed-in user. Startup renders from it, because Auth's first event needs the network. */
   uid: string | null;
-  /** Whether the last session ended without the user signing out. */
-  hasSessionExpired: boolean;
+  /** Why the last session ended, or null if the user signed out. Sign-in explains it. */
+  sessionEndReason: SessionEndReason;
   /** The language and theme that apply until an account's own are known. */
   devicePreferences: Partial<Preferences>;
   /** Preferences changed while signed out. They are queued for the next account that signs in. */
@@ -22,7 +24,7 @@ export function loadSessionStore(persistence: Persistence): Promise<PersistedSto
     initialState: {
       hasAcceptedWelcome: false,
       uid: null,
-      hasSessionExpired: false,
+      sessionEndReason: null,
       devicePreferences: {},
       unsyncedPreferences: null,
       referralCode: null,

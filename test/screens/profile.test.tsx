@@ -3,6 +3,7 @@ import { readLedgerSummary } from '../../dev/emulatorAdmin';
 import { createSeededAccount } from '../../dev/seedAccount';
 import { seedProfiles } from '../../dev/seedProfiles';
 import { getUserCollection } from '../../functions/src/documents';
+import { fillBirth } from '../support/onboarding';
 import {
   acceptWelcome,
   fillField,
@@ -12,23 +13,6 @@ import {
   renderSignedInApp,
   signIn,
 } from '../support/renderApp';
-
-async function fillBirth({
-  name = 'Mei',
-  date = '1990-06-15',
-  time = '12:00',
-  place = 'George Town, Malaysia',
-} = {}) {
-  const [year, month, day] = date.split('-');
-  await fillField('Name', name);
-  await pressControl('Female', 'radio');
-  await fillField('Year', year);
-  await fillField('Month', month);
-  await fillField('Day', day);
-  await fillField('Time of birth', time);
-  await fillField('Place of birth', place);
-  fireEvent.press(screen.getAllByTestId('suggestion')[0]);
-}
 
 async function openSetup() {
   const { account } = await renderSignedInApp({ hasProfile: false });

@@ -57,7 +57,7 @@ test('an involuntary sign-out is reported and keeps the outbox', async () => {
   // The SDK makes this call itself when a refresh token has been revoked.
   await signOut(device.services.firebase.auth);
   await waitUntil(() => device.account === null);
-  expect(device.controller.session.getState().hasSessionExpired).toBe(true);
+  expect(device.controller.session.getState().sessionEndReason).toBe('expired');
   device.services.network.setOnline(true);
   await device.signIn(account);
 
@@ -70,7 +70,7 @@ test('signing out with an empty outbox leaves no account data in storage', async
   await device.controller.signOut();
 
   expect(JSON.stringify([...device.services.storage.values])).not.toContain(account.uid);
-  expect(device.controller.session.getState().hasSessionExpired).toBe(false);
+  expect(device.controller.session.getState().sessionEndReason).toBeNull();
 });
 
 test('a language chosen before sign-in is saved to the account', async () => {

@@ -1,57 +1,63 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { Seal } from '../../components/atoms/Seal';
 import { Stack } from '../../components/atoms/Stack';
 import { Notice } from '../../components/molecules/Notice';
+import { ResultNotice } from '../../components/molecules/ResultNotice';
 import { Screen } from '../../components/organisms/Screen';
+import type { SignInMode } from '../../features/credentials';
 import { useDataController } from '../../hooks/useDataStores';
 import { useServices } from '../../hooks/useServices';
 import type { IdentityProviderName } from '../../services/identity';
 import { CredentialFields } from './components/CredentialFields';
-import { useSignInForm } from './useSignInForm';
+import { useSignInForm, type SignInInput } from './useSignInForm';
+
+type Props = SignInInput & { onChangeMode: (mode: SignInMode) => void };
 
 const PROVIDER_NAMES: IdentityProviderName[] = ['apple', 'google'];
 
-export function SignInScreen(): ReactElement {
+export function SignInScreen({ onChangeMode, ...input }: Props): ReactElement {
   const { t } = useTranslation('account');
   const { identityProviders } = useServices();
-  const hasSessionExpired = useStore(useDataController().session, state => state.hasSessionExpired);
-  const form = useSignInForm();
+  const sessionEndReason = useStore(useDataController().session, state => state.sessionEndReason);
+  const form = useSignInForm(input);
   const { mode, pendingMethod } = form;
   const isBusy = pendingMethod !== null;
   const providerNames = PROVIDER_NAMES.filter(name => mode !== 'reset' && identityProviders[name]);
 
+  function renderModeLink(label: string, nextMode: SignInMode): ReactElement {
+    return (
+      <Button
+        variant="text"
+        size="medium"
+        label={label}
+        isDisabled={isBusy}
+        onPress={() => onChangeMode(nextMode)}
+      />
+    );
+  }
+
   return (
-    <Screen eyebrow={t('welcome.appName')} title={t(`${mode}.title`)} actions={<Seal size={48} />}>
-      {hasSessionExpired && mode === 'signIn' && <Notice message={t('signIn.expired')} />}
+    <Screen eyebrow={t('welcome.appName')} title={t(`${mode}.title`)} actions={<Seal size={44} />}>
+      {mode === 'signIn' && sessionEndReason ? (
+        <Notice message={t(`signIn.${sessionEndReason}`)} />
+      ) : (
+        <AppText color="onSurfaceVariant">{t(`${mode}.description`)}</AppText>
+      )}
       <CredentialFields form={form} />
       {form.errorMessage !== null && <Notice tone="error" message={form.errorMessage} />}
-      {form.isResetSent && <Notice message={t('reset.sent')} />}
-      <Button
-        label={t(`${mode}.submit`)}
-        isLoading={pendingMethod === 'password'}
-        isDisabled={isBusy}
-        onPress={form.submitPassword}
-      />
-      <Stack gap="none">
+      {form.isResetSent && <ResultNotice isSuccess message={t('reset.sent')} />}
+      <Stack gap="xxs">
         <Button
-          variant="text"
-          size="medium"
-          label={t(`${mode}.switchMode`)}
+          label={t(`${mode}.submit`)}
+          isLoading={pendingMethod === 'password'}
           isDisabled={isBusy}
-          onPress={() => form.changeMode(mode === 'signIn' ? 'register' : 'signIn')}
+          onPress={form.submitPassword}
         />
-        {mode === 'signIn' && (
-          <Button
-            variant="text"
-            size="medium"
-            label={t('signIn.forgotPassword')}
-            isDisabled={isBusy}
-            onPress={() => form.changeMode('reset')}
-          />
-        )}
+        {renderModeLink(t(`${mode}.switchMode`), mode === 'signIn' ? 'register' : 'signIn')}
       </Stack>
       {providerNames.map(name => (
         <Button
@@ -63,6 +69,12 @@ export function SignInScreen(): ReactElement {
           onPress={() => form.submitProvider(name)}
         />
       ))}
+      {mode === 'signIn' && (
+        <Stack gap="none">
+          {renderModeLink(t('signIn.forgotPassword'), 'reset')}
+          {renderModeLink(t('signIn.addReferralCode'), 'register')}
+        </Stack>
+      )}
     </Screen>
   );
 }

@@ -1,20 +1,24 @@
+import Languages from 'lucide-react-native/icons/languages';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { Button } from '../../components/atoms/Button';
+import { Chip } from '../../components/atoms/Chip';
 import { FieldError } from '../../components/atoms/FieldError';
+import { Row, Stack } from '../../components/atoms/Stack';
 import { Checkbox } from '../../components/molecules/Checkbox';
 import { DisclaimerCard } from '../../components/molecules/DisclaimerCard';
-import { LanguagePicker } from '../../components/organisms/LanguagePicker';
-import { SCREEN_SCROLL_PROPS, ScreenFrame } from '../../components/organisms/ScreenFrame';
+import { HeroScreen } from '../../components/organisms/HeroScreen';
+import { LanguageSheet } from '../../components/organisms/LanguageSheet';
 import { useDataController } from '../../hooks/useDataStores';
-import { usePreferences } from '../../hooks/usePreferences';
+import { useLanguage } from '../../hooks/useLanguage';
+import { LANGUAGE_NAMES } from '../../i18n/languages';
 import { WelcomeHero } from './components/WelcomeHero';
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation('account');
   const { session } = useDataController();
-  const { language, updatePreferences } = usePreferences();
+  const languageName = LANGUAGE_NAMES[useLanguage()];
+  const [isLanguageSheetOpen, setIsLanguageSheetOpen] = useState(false);
   const [isAgeConfirmed, setIsAgeConfirmed] = useState(false);
   const [hasSubmitted, setHasSubmitted] = useState(false);
 
@@ -26,26 +30,32 @@ export function WelcomeScreen(): ReactElement {
   }
 
   const footer = (
-    <>
+    <Stack gap="xs">
       <Checkbox
         label={t('welcome.ageConfirmation')}
         isChecked={isAgeConfirmed}
         onChange={setIsAgeConfirmed}
       />
       {hasSubmitted && !isAgeConfirmed && <FieldError message={t('welcome.ageRequired')} />}
-      <Button label={t('welcome.continue')} onPress={acceptWelcome} />
-    </>
+      <Button variant="gold" label={t('welcome.continue')} onPress={acceptWelcome} />
+    </Stack>
   );
   return (
-    <ScreenFrame footer={footer}>
-      <ScrollView {...SCREEN_SCROLL_PROPS}>
+    <>
+      <HeroScreen footer={footer}>
+        <Row justify="flex-end">
+          <Chip
+            isUserText
+            icon={Languages}
+            label={languageName}
+            accessibilityLabel={t('welcome.languageLabel', { language: languageName })}
+            onPress={() => setIsLanguageSheetOpen(true)}
+          />
+        </Row>
         <WelcomeHero />
-        <LanguagePicker
-          value={language}
-          onChange={value => updatePreferences({ language: value })}
-        />
         <DisclaimerCard title={t('welcome.disclaimerTitle')} />
-      </ScrollView>
-    </ScreenFrame>
+      </HeroScreen>
+      <LanguageSheet isOpen={isLanguageSheetOpen} onClose={() => setIsLanguageSheetOpen(false)} />
+    </>
   );
 }

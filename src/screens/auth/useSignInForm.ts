@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import {
   findInvalidFields,
   normalizeEmail,
@@ -22,26 +23,26 @@ import type { IdentityProviderName } from '../../services/identity';
 type SignInMethod = 'password' | IdentityProviderName;
 type SignInValues = Credentials & { referralCode: string };
 
-export type SignInForm = {
+export type SignInInput = {
   mode: SignInMode;
   values: SignInValues;
+  onChangeValues: (changes: Partial<SignInValues>) => void;
+};
+
+export type SignInForm = SignInInput & {
   /** Empty until the first submission. */
   invalidFields: CredentialField[];
   pendingMethod: SignInMethod | null;
   errorMessage: string | null;
   isResetSent: boolean;
-  changeMode: (mode: SignInMode) => void;
-  changeValues: (changes: Partial<SignInValues>) => void;
   submitPassword: () => void;
   submitProvider: (providerName: IdentityProviderName) => void;
 };
 
-export function useSignInForm(): SignInForm {
+export function useSignInForm({ mode, values, onChangeValues }: SignInInput): SignInForm {
   const { firebase, identityProviders } = useServices();
   const { session } = useDataController();
   const { language } = usePreferences();
-  const [mode, setMode] = useState<SignInMode>('signIn');
-  const [values, setValues] = useState({ email: '', password: '', referralCode: '' });
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [lastMethod, setLastMethod] = useState<SignInMethod>('password');
   const credentials = { email: normalizeEmail(values.email), password: values.password };
@@ -65,6 +66,8 @@ export function useSignInForm(): SignInForm {
 
   function startRequest(method: SignInMethod): void {
     if (!request.isPending) {
+      // The keyboard would cover the result on a short screen.
+      Keyboard.dismiss();
       setLastMethod(method);
       void request.run(method);
     }
@@ -73,16 +76,11 @@ export function useSignInForm(): SignInForm {
   return {
     mode,
     values,
+    onChangeValues,
     invalidFields: hasSubmitted ? invalidFields : [],
     pendingMethod: request.isPending ? lastMethod : null,
     errorMessage: request.errorMessage,
     isResetSent: mode === 'reset' && request.isSuccess,
-    changeMode: nextMode => {
-      setMode(nextMode);
-      setHasSubmitted(false);
-      request.reset();
-    },
-    changeValues: changes => setValues(previousValues => ({ ...previousValues, ...changes })),
     submitPassword: () => {
       setHasSubmitted(true);
       if (invalidFields.length === 0) {

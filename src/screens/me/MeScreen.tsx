@@ -13,34 +13,54 @@ import { Screen } from '../../components/organisms/Screen';
 import { SyncNotice } from '../../components/organisms/SyncNotice';
 import { SELF_PROFILE_ID } from '../../features/records';
 import { useSelfProfile } from '../../hooks/useSelfProfile';
+import { useServices } from '../../hooks/useServices';
 import { ProfileHero } from './components/ProfileHero';
 
 export function MeScreen(): ReactElement {
-  const { t } = useTranslation(['account', 'common']);
+  const { t } = useTranslation(['account', 'common', 'points']);
   const { navigate } = useNavigation();
+  const { billingStore } = useServices();
   const profile = useSelfProfile();
   return (
     <Screen eyebrow={t('me.eyebrow')} title={t('common:tabs.me')} actions={<PointBalanceChip />}>
       <SyncNotice />
       {profile && <ProfileHero profile={profile} />}
-      <ListRow icon={Users} title={t('me.people')} onPress={() => navigate('People')} />
+      <ListRow
+        icon={Users}
+        title={t('me.people')}
+        subtitle={t('me.peopleDescription')}
+        onPress={() => navigate('People')}
+      />
       <ListRow
         icon={HeartHandshake}
         title={t('me.compatibility')}
+        subtitle={t('me.compatibilityDescription')}
         onPress={() => navigate('Compatibility')}
       />
       <ListRow
         icon={ScrollText}
         title={t('me.reports')}
+        subtitle={t('me.reportsDescription')}
         onPress={() => navigate('Reports', { profileId: SELF_PROFILE_ID })}
       />
-      <ListRow icon={Gift} title={t('me.points')} onPress={() => navigate('Points')} />
+      <ListRow
+        icon={Gift}
+        title={t(billingStore ? 'points:titleWithShop' : 'points:title')}
+        subtitle={t('points:eyebrow')}
+        onPress={() => navigate('Points')}
+      />
       <ListRow
         icon={BookOpenText}
         title={t('common:glossary.title')}
+        subtitle={t('common:glossary.eyebrow')}
         onPress={() => navigate('Glossary')}
       />
-      <ListRow icon={Settings} title={t('settings.title')} onPress={() => navigate('Settings')} />
+      <ListRow
+        icon={Settings}
+        title={t('settings.title')}
+        subtitle={t('settings.description')}
+        onPress={() => navigate('Settings')}
+      />
     </Screen>
   );
 }

@@ -14,6 +14,7 @@ import { LedgerFooter } from './components/LedgerFooter';
 import { LedgerRow } from './components/LedgerRow';
 import { RewardedAdCard } from './components/RewardedAdCard';
 import { ShopSection } from './components/ShopSection';
+import { SpendSection } from './components/SpendSection';
 import { useLedger } from './useLedger';
 
 export function PointsScreen(): ReactElement | null {
@@ -47,6 +48,7 @@ export function PointsScreen(): ReactElement | null {
           {ads && <RewardedAdCard ads={ads} />}
           <InviteCard referralCode={account.referralCode} />
         </Stack>
+        <SpendSection isMember={account.isMember} />
         {billing && <ShopSection billing={billing} />}
         <SectionTitle title={t('ledger.title')} />
       </Stack>

@@ -32,8 +32,8 @@ export async function fetchLedgerPage(
   );
   const { docs } = await getDocs(cursor ? query(firstPage, startAfter(cursor)) : firstPage);
   const entries = docs.map(snapshot => {
-    const { delta, reason, createdAt } = snapshot.data();
-    return { id: snapshot.id, delta, reason, createdAt: createdAt.toMillis() };
+    const { delta, reason, localDate, createdAt } = snapshot.data();
+    return { id: snapshot.id, delta, reason, localDate, createdAt: createdAt.toMillis() };
   });
   return { entries, nextCursor: docs[pageSize - 1] };
 }

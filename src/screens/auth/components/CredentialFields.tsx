@@ -20,7 +20,7 @@ export function CredentialFields({ form }: Props): ReactElement {
   const passwordRef = useRef<TextInput>(null);
   const referralCodeRef = useRef<TextInput>(null);
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
-  const { mode, values, invalidFields, changeValues, submitPassword } = form;
+  const { mode, values, invalidFields, onChangeValues, submitPassword } = form;
   const isRegistering = mode === 'register';
   const hasPassword = mode !== 'reset';
   const passwordRule = t('fields.passwordHint', {
@@ -34,7 +34,7 @@ export function CredentialFields({ form }: Props): ReactElement {
       <TextField
         label={t('signIn.email')}
         value={values.email}
-        onChangeText={email => changeValues({ email })}
+        onChangeText={email => onChangeValues({ email })}
         error={invalidFields.includes('email') ? t('errors.invalid_email') : null}
         maxLength={maxEmailLength}
         showsCounter={values.email.length > maxEmailLength / 2}
@@ -52,7 +52,7 @@ export function CredentialFields({ form }: Props): ReactElement {
           ref={passwordRef}
           label={t('signIn.password')}
           value={values.password}
-          onChangeText={password => changeValues({ password })}
+          onChangeText={password => onChangeValues({ password })}
           error={invalidFields.includes('password') ? passwordError : null}
           hint={isRegistering ? passwordRule : undefined}
           maxLength={maxPasswordLength}
@@ -80,7 +80,7 @@ export function CredentialFields({ form }: Props): ReactElement {
           label={t('fields.referralCode')}
           hint={t('fields.referralHint')}
           value={values.referralCode}
-          onChangeText={referralCode => changeValues({ referralCode })}
+          onChangeText={referralCode => onChangeValues({ referralCode })}
           onSubmitEditing={submitPassword}
         />
       )}

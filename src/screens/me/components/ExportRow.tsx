@@ -27,6 +27,7 @@ export function ExportRow(): ReactElement {
       <ListRow
         icon={Download}
         title={t('settings.export')}
+        subtitle={t('settings.exportDescription')}
         trailing={isPending && <ActivityIndicator color={colors.primary} />}
         onPress={isPending ? undefined : run}
       />

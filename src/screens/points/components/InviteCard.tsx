@@ -7,11 +7,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/atoms/AppText';
 import { Button } from '../../../components/atoms/Button';
 import { Row } from '../../../components/atoms/Stack';
+import { ResultNotice } from '../../../components/molecules/ResultNotice';
 import { AWARD_POINTS } from '../../../features/points';
 import { useServices } from '../../../hooks/useServices';
 import { radius, spacing, useTheme } from '../../../theme';
 import { OfferCard } from './OfferCard';
-import { ResultNotice } from './ResultNotice';
 
 type Props = { referralCode: string };
 

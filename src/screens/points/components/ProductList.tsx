@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Stack } from '../../../components/atoms/Stack';
+import { ResultNotice } from '../../../components/molecules/ResultNotice';
 import type { ProductId } from '../../../features/points';
 import { useOnlineAction } from '../../../hooks/useOnlineAction';
 import type { Billing, ShopProduct } from '../../../services/billing';
 import { BillingErrorNotice } from './BillingErrorNotice';
 import { ProductRow } from './ProductRow';
-import { ResultNotice } from './ResultNotice';
 
 type Props = { billing: Billing; products: ShopProduct[] };
 

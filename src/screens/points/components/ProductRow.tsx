@@ -15,7 +15,7 @@ export function ProductRow({ product, isDisabled, isLoading, onPress }: Props): 
   const { formatNumber } = useFormatters();
   const name =
     product.kind === 'pack'
-      ? t('packs.name', { points: formatNumber(product.pointCount) })
+      ? t('amount', { points: formatNumber(product.pointCount) })
       : t(`membership.periods.${product.period}`);
   return (
     <Touchable

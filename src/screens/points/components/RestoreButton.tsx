@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/atoms/Button';
+import { ResultNotice } from '../../../components/molecules/ResultNotice';
 import { useOnlineAction } from '../../../hooks/useOnlineAction';
 import type { Billing } from '../../../services/billing';
 import { BillingErrorNotice } from './BillingErrorNotice';
-import { ResultNotice } from './ResultNotice';
 
 type Props = { billing: Billing };
 

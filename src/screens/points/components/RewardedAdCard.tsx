@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/atoms/Button';
 import { Notice } from '../../../components/molecules/Notice';
+import { ResultNotice } from '../../../components/molecules/ResultNotice';
 import { AWARD_POINTS, DAILY_AD_LIMIT } from '../../../features/points';
 import { useOnlineAction } from '../../../hooks/useOnlineAction';
 import { usePoints } from '../../../hooks/usePoints';
 import type { Ads } from '../../../services/ads';
 import { OfferCard } from './OfferCard';
-import { ResultNotice } from './ResultNotice';
 
 type Props = { ads: Ads };
 

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { Notice } from '../../../components/molecules/Notice';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { Notice } from './Notice';
 
 type Props = { message: string; isSuccess: boolean };
 
