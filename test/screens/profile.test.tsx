@@ -116,6 +116,27 @@ describe('profile setup', () => {
     await waitForServerProfiles(account, [{ utcOffsetMin: 480 }]);
   });
 
+  test('a clock time that was skipped offers the offsets on both sides', async () => {
+    await openSetup();
+
+    await fillBirth({ date: '1986-05-04', time: '02:30', place: '北京' });
+
+    expect(screen.getByText(/skipped 02:30/)).toBeOnTheScreen();
+    expect(screen.getByText('Before the change (UTC+8)')).toBeOnTheScreen();
+    expect(screen.getByText('After the change (UTC+9)')).toBeOnTheScreen();
+  });
+
+  test('a date in a lunar leap month is saved as its Gregorian date', async () => {
+    const account = await openSetup();
+    await pressControl('Lunar', 'radio');
+    await fillBirth({ date: '1990-05-01' });
+
+    await pressControl('Born in the leap month', 'checkbox');
+    await pressControl('See my chart');
+
+    await waitForServerProfiles(account, [{ birthDate: '1990-06-23' }]);
+  });
+
   test('the pickers fill the date and time fields', async () => {
     await openSetup();
 

@@ -1,6 +1,6 @@
 import { areaList } from '@vant/area-data';
 import { pinyin } from 'pinyin-pro';
-import { toSearchKey } from '../../../src/features/places/searchKey';
+import { createSearchKey } from '../../../src/features/places/searchKey';
 import type { SourceCity } from './geoNames';
 
 export type ChineseProvince = {
@@ -49,10 +49,10 @@ function romanizeName(name: string): string {
 /** Returns the candidate with the division's Chinese name, or else the town with its pinyin. */
 function findSeat(divisionName: string, candidates: SourceCity[]): SourceCity | undefined {
   const findByName = (cities: SourceCity[], name: string): SourceCity | undefined => {
-    const key = toSearchKey(name);
+    const key = createSearchKey(name);
     return (
-      cities.find(city => toSearchKey(city.name) === key) ??
-      cities.find(city => city.alternateNames.some(alternate => toSearchKey(alternate) === key))
+      cities.find(city => createSearchKey(city.name) === key) ??
+      cities.find(city => city.alternateNames.some(alternate => createSearchKey(alternate) === key))
     );
   };
   const shortName = getShortName(divisionName);

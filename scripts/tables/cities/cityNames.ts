@@ -1,5 +1,5 @@
 import { WEIGHT_PER_DECADE } from '../../../src/features/places/nameIndex';
-import { toSearchKey } from '../../../src/features/places/searchKey';
+import { createSearchKey } from '../../../src/features/places/searchKey';
 import type { SourceCity } from './geoNames';
 import type { NameEntry } from './packing';
 
@@ -37,7 +37,7 @@ export function listNameEntries(city: SourceCity, cityIndex: number): NameEntry[
     }));
   const entriesByKey = new Map<string, NameEntry>();
   for (const entry of [...mainEntries, ...alternateEntries]) {
-    const key = toSearchKey(entry.name);
+    const key = createSearchKey(entry.name);
     if (!entriesByKey.has(key)) {
       entriesByKey.set(key, { ...entry, target: cityIndex });
     }

@@ -4,7 +4,7 @@ import {
   PACKED_ITEM_TERMINATOR,
   type PackedList,
 } from '../../../src/features/places/packedList';
-import { toSearchKey } from '../../../src/features/places/searchKey';
+import { createSearchKey } from '../../../src/features/places/searchKey';
 
 export type NameEntry = { name: string; target: number; weight: number };
 
@@ -38,7 +38,7 @@ export function packIntegers(values: number[]): string {
 
 export function sortNameEntries(entries: NameEntry[]): NameEntry[] {
   return entries
-    .map(entry => ({ ...entry, key: toSearchKey(entry.name) }))
+    .map(entry => ({ ...entry, key: createSearchKey(entry.name) }))
     .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key));
 }
 

@@ -11,6 +11,8 @@ type Props = Omit<TextInputProps, 'style'> & {
   value: string;
   maxLength: number;
   error?: string | null;
+  /** Marks the field without a message, for a group of fields that share one error. */
+  isInvalid?: boolean;
   hint?: string;
   /** Shows the length and maxLength beside the label. */
   showsCounter?: boolean;
@@ -22,6 +24,7 @@ type Props = Omit<TextInputProps, 'style'> & {
 export function TextField({
   label,
   error,
+  isInvalid = Boolean(error),
   hint,
   showsCounter = false,
   trailing,
@@ -51,7 +54,10 @@ export function TextField({
         gap="none"
         style={[
           styles.ring,
-          { backgroundColor: colors.surfaceBright, borderColor: error ? colors.error : ringColor },
+          {
+            backgroundColor: colors.surfaceBright,
+            borderColor: isInvalid ? colors.error : ringColor,
+          },
         ]}
       >
         <TextInput

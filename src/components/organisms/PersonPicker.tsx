@@ -17,16 +17,19 @@ type Props = {
 
 const MAX_CHIP_COUNT = 8;
 
-/** A row of people that starts with the selected one. A long list is searched, not scrolled. */
+/** A row of people that includes the selected one. A long list is searched, not scrolled. */
 export function PersonPicker({ label, profiles, selectedId, onSelect }: Props): ReactElement {
   const { t } = useTranslation('profile');
   const [query, setQuery] = useState('');
   const isLongList = profiles.length > MAX_CHIP_COUNT;
-  const matches = query === '' ? profiles : searchPeople(profiles, query);
+  const matches = (query === '' ? profiles : searchPeople(profiles, query)).slice(
+    0,
+    MAX_CHIP_COUNT,
+  );
   const visibleProfiles = [
-    ...profiles.filter(profile => profile.id === selectedId),
-    ...matches.filter(profile => profile.id !== selectedId),
-  ].slice(0, MAX_CHIP_COUNT);
+    ...profiles.filter(profile => profile.id === selectedId && !matches.includes(profile)),
+    ...matches,
+  ];
 
   function selectProfile(profileId: string): void {
     setQuery('');
@@ -39,8 +42,8 @@ export function PersonPicker({ label, profiles, selectedId, onSelect }: Props): 
         <SearchField label={t('people.search')} value={query} onChangeText={setQuery} />
       )}
       <ChipGroup
-        // A new key resets the scroll position, which keeps the selected chip in view.
-        key={selectedId}
+        // A new key resets the scroll position when the query replaces the chips.
+        key={query}
         layout="scroll"
         label={label}
         options={visibleProfiles.map(({ id, name }) => ({

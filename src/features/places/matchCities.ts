@@ -37,11 +37,11 @@ function insertMatch(matches: CityMatch[], match: CityMatch): void {
     }
     matches.splice(duplicateIndex, 1);
   }
-  let position = matches.length;
-  while (position > 0 && matches[position - 1].score < match.score) {
-    position--;
+  let insertionIndex = matches.length;
+  while (insertionIndex > 0 && matches[insertionIndex - 1].score < match.score) {
+    insertionIndex--;
   }
-  matches.splice(position, 0, match);
+  matches.splice(insertionIndex, 0, match);
   matches.length = Math.min(matches.length, MAX_RESULT_COUNT);
 }
 

@@ -1,6 +1,6 @@
 import { findFirstIndex } from './findFirstIndex';
 import { readPackedItem, type PackedList } from './packedList';
-import { toSearchKey } from './searchKey';
+import { createSearchKey } from './searchKey';
 
 /**
  * Names sorted by search key. The keys are not stored: a binary search folds the few names that it
@@ -23,7 +23,7 @@ type NameRange = { start: number; exactEnd: number; end: number };
 
 export function findNameRange(index: NameIndex, key: string): NameRange {
   const readKey = (nameIndex: number): string =>
-    toSearchKey(readPackedItem(index.names, nameIndex));
+    createSearchKey(readPackedItem(index.names, nameIndex));
   const nameCount = index.targets.length;
   const start = findFirstIndex(0, nameCount, nameIndex => readKey(nameIndex) >= key);
   if (start === nameCount || !readKey(start).startsWith(key)) {

@@ -3,7 +3,7 @@ import { describeCity, findNearestCity, getCountryName, isKnownTimeZone, searchC
 import { LANGUAGES } from '../../i18n/languages';
 import { loadCityTable, readCity } from './cityTable';
 import { readPackedItem } from './packedList';
-import { toSearchKey } from './searchKey';
+import { createSearchKey } from './searchKey';
 
 describe('searchCities', () => {
   test.each([
@@ -102,7 +102,7 @@ describe('the city table', () => {
     const { cityNameIndexes, areaNameIndex } = loadCityTable();
 
     const unsortedKeys = [...cityNameIndexes, areaNameIndex].flatMap(({ names, targets }) =>
-      Array.from(targets, (_target, index) => toSearchKey(readPackedItem(names, index))).filter(
+      Array.from(targets, (_target, index) => createSearchKey(readPackedItem(names, index))).filter(
         (key, index, keys) => key < keys[index - 1],
       ),
     );

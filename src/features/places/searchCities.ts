@@ -10,7 +10,7 @@ import {
 } from './matchCities';
 import { WEIGHT_PER_DECADE } from './nameIndex';
 import { readPackedItem } from './packedList';
-import { isChineseText, toSearchKey } from './searchKey';
+import { isChineseText, createSearchKey } from './searchKey';
 
 const MAX_AREA_WORD_COUNT = 3;
 const MIN_LISTED_AREA_KEY_LENGTH = 4;
@@ -20,10 +20,10 @@ const SAME_SPELLING_BONUS = 0.7 * WEIGHT_PER_DECADE;
 /** "City", "county" and "district" in English, Chinese, Japanese and (decomposed) Korean. */
 const ADMINISTRATIVE_SUFFIX = new RegExp(foldText('(city|[市县区镇町]|특별시|광역시|시|군)$'));
 
-/** Reads "springfield, illinois, usa". The first qualifier that leaves any city applies. */
+/** Matches "springfield, illinois, usa". The first qualifier that leaves any city applies. */
 function matchQualifiedName(name: string, qualifiers: string[]): CityMatch[] {
-  const key = toSearchKey(name);
-  for (const areaKey of qualifiers.map(toSearchKey)) {
+  const key = createSearchKey(name);
+  for (const areaKey of qualifiers.map(createSearchKey)) {
     for (const match of ['exact', 'prefix'] as const) {
       const matches = matchCities(key, findAreas(areaKey, match));
       if (matches.length > 0) {
@@ -34,9 +34,9 @@ function matchQualifiedName(name: string, qualifiers: string[]): CityMatch[] {
   return [];
 }
 
-/** Reads "george town malaysia": the last words name a country or region. */
+/** Matches "george town malaysia": the last words name a country or region. */
 function matchTrailingArea(foldedQuery: string): CityMatch[] {
-  const words = foldedQuery.split(' ').filter(word => toSearchKey(word) !== '');
+  const words = foldedQuery.split(' ').filter(word => createSearchKey(word) !== '');
   for (let count = Math.min(MAX_AREA_WORD_COUNT, words.length - 1); count > 0; count--) {
     const matches = matchQualifiedName(words.slice(0, -count).join(''), [
       words.slice(-count).join(''),
@@ -48,7 +48,7 @@ function matchTrailingArea(foldedQuery: string): CityMatch[] {
   return [];
 }
 
-/** Reads "山东省菏泽市曹县": Chinese addresses name the larger areas first. */
+/** Matches "山东省菏泽市曹县": Chinese addresses name the larger areas first. */
 function matchLeadingArea(key: string): CityMatch[] {
   if (!isChineseText(key)) {
     return [];
@@ -64,18 +64,18 @@ function matchLeadingArea(key: string): CityMatch[] {
   return [];
 }
 
-/** Returns the matches of the first reading of the query that has any. */
+/** Returns the matches of the first matcher that has any. */
 function matchQuery(foldedQuery: string): CityMatch[] {
   const [name = '', ...qualifiers] = foldedQuery
     .split(/[,、]/)
-    .filter(part => toSearchKey(part) !== '');
-  const key = toSearchKey(foldedQuery);
+    .filter(part => createSearchKey(part) !== '');
+  const key = createSearchKey(foldedQuery);
   const matchers = [
     () => matchQualifiedName(name, qualifiers),
     () => matchCities(key),
     () => matchLeadingArea(key),
     () => matchTrailingArea(name),
-    () => matchCities(toSearchKey(name).replace(ADMINISTRATIVE_SUFFIX, '')),
+    () => matchCities(createSearchKey(name).replace(ADMINISTRATIVE_SUFFIX, '')),
   ];
   for (const runMatcher of matchers) {
     const matches = runMatcher();
@@ -104,7 +104,7 @@ function readMatchedCities(matches: CityMatch[], query: string): City[] {
 
 /** Returns the largest cities of the area that query names, unless a matched city lies in it. */
 function readAreaCities(matches: CityMatch[], query: string): City[] {
-  const key = toSearchKey(query);
+  const key = createSearchKey(query);
   const isChinese = isChineseText(key);
   if (!isChinese && key.length < MIN_LISTED_AREA_KEY_LENGTH) {
     return [];

@@ -4,7 +4,7 @@ import { foldText } from '../text';
 const SEPARATOR = /[ -/:-@[-`{-~\u00b7\u02b9-\u02bf\u2010-\u2027\u3001-\u3003\u30fb]/g;
 
 /** Returns folded text without spaces or punctuation: "Xi’an" and "xi an" both give "xian". */
-export function toSearchKey(text: string): string {
+export function createSearchKey(text: string): string {
   return foldText(text).replace(SEPARATOR, '');
 }
 

@@ -1,6 +1,6 @@
 import { MAX_RESULT_COUNT } from './matchCities';
 import { searchCities } from './searchCities';
-import { toSearchKey } from './searchKey';
+import { createSearchKey } from './searchKey';
 import { loadTimeZoneTable } from './timeZones';
 
 type ZoneEntry = { key: string; lastSegmentKey: string; tzName: string };
@@ -10,8 +10,8 @@ let zoneEntries: ZoneEntry[] | undefined;
 function getZoneEntries(): ZoneEntry[] {
   const { zones, links } = loadTimeZoneTable();
   zoneEntries ??= [...Object.keys(zones), ...Object.keys(links)].map(name => ({
-    key: toSearchKey(name),
-    lastSegmentKey: toSearchKey(name.slice(name.lastIndexOf('/') + 1)),
+    key: createSearchKey(name),
+    lastSegmentKey: createSearchKey(name.slice(name.lastIndexOf('/') + 1)),
     tzName: links[name] ?? name,
   }));
   return zoneEntries;
@@ -19,7 +19,7 @@ function getZoneEntries(): ZoneEntry[] {
 
 /** Returns the zones that match query by name ("asia/kuch"), link name or city ("北京"). */
 export function searchTimeZones(query: string): string[] {
-  const key = toSearchKey(query);
+  const key = createSearchKey(query);
   if (key === '') {
     return [];
   }

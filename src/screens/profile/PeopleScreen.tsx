@@ -10,12 +10,7 @@ import { EmptyState } from '../../components/molecules/EmptyState';
 import { Notice } from '../../components/molecules/Notice';
 import { SearchField } from '../../components/molecules/SearchField';
 import { ListScreen } from '../../components/organisms/ListScreen';
-import {
-  countSavedPeople,
-  MAX_SAVED_PEOPLE,
-  searchPeople,
-  sortPeople,
-} from '../../features/profile';
+import { countSavedPeople, MAX_SAVED_PEOPLE, searchPeople } from '../../features/profile';
 import { useSortedProfiles } from '../../hooks/useSortedProfiles';
 import { PersonRow } from './components/PersonRow';
 

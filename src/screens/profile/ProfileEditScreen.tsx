@@ -1,3 +1,4 @@
+import type { StaticScreenProps } from '@react-navigation/native';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
@@ -17,7 +18,7 @@ import { ProfileForm } from './components/ProfileForm';
 import { useProfileForm } from './hooks/useProfileForm';
 
 /** Without a profileId, the screen adds a person. */
-type Props = { route: { params?: { profileId?: string } } };
+type Props = StaticScreenProps<{ profileId?: string } | undefined>;
 
 export function ProfileEditScreen({ route }: Props): ReactElement {
   const { t } = useTranslation(['profile', 'common']);

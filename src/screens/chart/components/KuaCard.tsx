@@ -6,6 +6,7 @@ import { Card } from '../../../components/atoms/Card';
 import { Row, Stack } from '../../../components/atoms/Stack';
 import { Term } from '../../../components/molecules/Term';
 import { listKuaDirections, type KuaDirection } from '../../../features/chart';
+import { DetailRow } from './DetailRow';
 
 type Props = { kuaNumber: number };
 
@@ -47,10 +48,9 @@ function DirectionList({
         {title}
       </AppText>
       {directions.map(({ direction, quality }) => (
-        <Row key={direction} justify="space-between">
-          <AppText>{t(`direction.${direction}`)}</AppText>
-          <Term id={`kuaQuality.${quality}`} />
-        </Row>
+        <DetailRow key={direction} termId={`kuaQuality.${quality}`}>
+          <AppText variant="label">{t(`direction.${direction}`)}</AppText>
+        </DetailRow>
       ))}
     </Stack>
   );

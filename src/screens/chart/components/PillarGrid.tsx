@@ -1,24 +1,32 @@
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/atoms/AppText';
 import { Card } from '../../../components/atoms/Card';
+import { Glyph } from '../../../components/atoms/Glyph';
 import { Row } from '../../../components/atoms/Stack';
-import { Touchable } from '../../../components/atoms/Touchable';
 import { BranchGlyph, StemGlyph } from '../../../components/molecules/PillarGlyphs';
 import { PILLAR_POSITIONS, type ChartPillar, type PillarPosition } from '../../../features/chart';
-import { getTermId, type TermId } from '../../../features/glossary';
+import { getTermGlyph, getTermId } from '../../../features/glossary';
 import { useTerms } from '../../../hooks/useTerms';
-import { spacing } from '../../../theme';
-import { COLUMN_LABEL_PROPS, getTenGodTermId } from '../pillarLabels';
+import { SCREEN_GUTTER, spacing } from '../../../theme';
+import { estimateMinLabelWidth } from '../labelWidth';
+import { COLUMN_LABEL_PROPS, getTenGodTermId, listPillarTermIds } from '../pillarLabels';
 import { ColumnHighlight } from './ColumnHighlight';
+import { CELL_PADDING, PillarCell } from './PillarCell';
+import { PillarLegend } from './PillarLegend';
 
 type Props = { pillars: ChartPillar[] };
 
+/** The pillars in columns. Names that are too wide for a column move to a legend below. */
 export function PillarGrid({ pillars }: Props): ReactElement {
-  const { t } = useTranslation(['chart', 'common']);
+  const { t } = useTranslation('chart');
   const { getTermName } = useTerms();
+  const { width, fontScale } = useWindowDimensions();
+  const columnWidth = (width - 2 * (SCREEN_GUTTER + spacing.xs)) / pillars.length;
+  const names = pillars.flatMap(listPillarTermIds).map(getTermName);
+  const canFitNames = estimateMinLabelWidth(names, fontScale) <= columnWidth - 2 * CELL_PADDING;
 
   function renderRow(
     renderCell: (pillar: ChartPillar, position: PillarPosition) => ReactNode,
@@ -35,80 +43,62 @@ export function PillarGrid({ pillars }: Props): ReactElement {
   }
 
   return (
-    <Card padding="xs">
+    <Card padding="xs" gap="none">
       <View>
         <ColumnHighlight
           columnIndex={PILLAR_POSITIONS.indexOf('day')}
           columnCount={pillars.length}
         />
         {renderRow((pillar, position) => (
-          <Cell position={position} termId={getTenGodTermId(pillar)}>
+          <PillarCell position={position} termId={getTenGodTermId(pillar)} showsName={canFitNames}>
             <AppText variant="label" style={styles.header} {...COLUMN_LABEL_PROPS}>
               {t(`positions.${position}`)}
             </AppText>
-          </Cell>
+            {!canFitNames && (
+              <Glyph size="caption" color="onSurfaceVariant">
+                {getTermGlyph(getTenGodTermId(pillar))}
+              </Glyph>
+            )}
+          </PillarCell>
         ))}
         {renderRow(({ stem }, position) => (
-          <Cell position={position} termId={getTermId('stem', stem)}>
+          <PillarCell position={position} termId={getTermId('stem', stem)} showsName={canFitNames}>
             <StemGlyph stem={stem} size="pillar" />
-          </Cell>
+          </PillarCell>
         ))}
         {renderRow(({ branch }, position) => (
-          <Cell position={position} termId={getTermId('branch', branch)}>
+          <PillarCell
+            position={position}
+            termId={getTermId('branch', branch)}
+            showsName={canFitNames}
+          >
             <BranchGlyph branch={branch} size="pillar" />
-          </Cell>
+          </PillarCell>
         ))}
         {renderRow(({ hiddenStems }, position) => (
-          <Cell
+          <PillarCell
             position={position}
             termId="concept.hidden_stem"
-            spokenValue={hiddenStems
-              .map(stem => getTermName(getTermId('stem', stem)))
-              .join(t('common:listSeparator'))}
+            spokenTermIds={hiddenStems.map(stem => getTermId('stem', stem))}
           >
             <Row gap="none" justify="center" canWrap style={styles.hiddenStems}>
               {hiddenStems.map(stem => (
                 <StemGlyph key={stem} stem={stem} size="small" />
               ))}
             </Row>
-          </Cell>
+          </PillarCell>
         ))}
       </View>
+      {!canFitNames && <PillarLegend pillars={pillars} />}
+      <AppText variant="caption" color="onSurfaceVariant" style={styles.hint}>
+        {t('gridHint')}
+      </AppText>
     </Card>
   );
 }
 
-type CellProps = {
-  position: PillarPosition;
-  termId: TermId;
-  /** Read by screen readers after the term's name, which is then not displayed. */
-  spokenValue?: string;
-  children: ReactNode;
-};
-
-function Cell({ position, termId, spokenValue, children }: CellProps): ReactElement {
-  const { t } = useTranslation();
-  const { getTermName, openTerm } = useTerms();
-  const labelParts = [getTermName(`concept.${position}_pillar`), getTermName(termId), spokenValue];
-  return (
-    <Touchable
-      aria-label={labelParts.filter(Boolean).join(t('listSeparator'))}
-      accessibilityHint={t('glossary.openHint')}
-      onPress={() => openTerm(termId)}
-      style={styles.cell}
-    >
-      {children}
-      {spokenValue === undefined && (
-        <AppText variant="caption" color="onSurfaceVariant" {...COLUMN_LABEL_PROPS}>
-          {getTermName(termId)}
-        </AppText>
-      )}
-    </Touchable>
-  );
-}
-
 const styles = StyleSheet.create({
-  cell: { flex: 1, alignItems: 'center', justifyContent: 'flex-start', paddingHorizontal: 2 },
   header: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
   hiddenStems: { paddingVertical: spacing.xs },
+  hint: { padding: spacing.xs },
 });

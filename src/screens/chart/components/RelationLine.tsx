@@ -11,9 +11,8 @@ import type { PillarRelation } from '../../../features/chart';
 import { isHarmoniousRelation, type Pillar } from '../../../features/cycle';
 import { useTerms } from '../../../hooks/useTerms';
 import { radius, spacing, useTheme } from '../../../theme';
-import { COLUMN_LABEL_PROPS } from '../pillarLabels';
 
-export type DiagramColumn = { label: string; pillar: Pillar };
+type DiagramColumn = { label: string; pillar: Pillar };
 
 type Props = { columns: DiagramColumn[]; relation: PillarRelation };
 
@@ -29,25 +28,19 @@ export function RelationLine({ columns, relation }: Props): ReactElement {
   const termId = `relation.${kind}` as const;
   const glyph = getDistinctGlyph(termId);
   const color = isHarmoniousRelation(kind) ? 'secondary' : 'primary';
-  const spannedCount = secondIndex - firstIndex + 1;
-  const halfColumnPercent = 50 / spannedCount;
+  const columnPercent = 100 / columns.length;
 
-  function renderNode({ pillar }: DiagramColumn): ReactElement {
+  function renderNode(pillar: Pillar): ReactElement {
     return (
-      <Stack align="center" style={{ width: `${2 * halfColumnPercent}%` }}>
-        <View
-          style={[
-            styles.node,
-            { borderColor: colors[color], backgroundColor: colors.surfaceBright },
-          ]}
-        >
-          {kind === 'stem_combination' ? (
-            <StemGlyph stem={pillar.stem} size="caption" />
-          ) : (
-            <BranchGlyph branch={pillar.branch} size="caption" />
-          )}
-        </View>
-      </Stack>
+      <View
+        style={[styles.node, { borderColor: colors[color], backgroundColor: colors.surfaceBright }]}
+      >
+        {kind === 'stem_combination' ? (
+          <StemGlyph stem={pillar.stem} size="caption" />
+        ) : (
+          <BranchGlyph branch={pillar.branch} size="caption" />
+        )}
+      </View>
     );
   }
 
@@ -59,34 +52,40 @@ export function RelationLine({ columns, relation }: Props): ReactElement {
         second: columns[secondIndex].label,
       })}
       onPress={() => openTerm(termId)}
-      style={{
-        left: `${(100 * firstIndex) / columns.length}%`,
-        width: `${(100 * spannedCount) / columns.length}%`,
-      }}
     >
-      <Row gap="xxs" justify="center" style={styles.label}>
-        {glyph !== null && (
-          <Glyph size="caption" color={color}>
-            {glyph}
-          </Glyph>
-        )}
-        <AppText variant="captionStrong" color={color} {...COLUMN_LABEL_PROPS}>
-          {getTermName(termId)}
-        </AppText>
+      {/* The spacers centre the label on the line, and shrink when it is wider than the line. */}
+      <Row gap="none" style={styles.label}>
+        <View style={[styles.spacer, { flexBasis: `${firstIndex * columnPercent}%` }]} />
+        <Row gap="xxs" style={styles.labelContent}>
+          {glyph !== null && (
+            <Glyph size="caption" color={color}>
+              {glyph}
+            </Glyph>
+          )}
+          <AppText variant="captionStrong" color={color}>
+            {getTermName(termId)}
+          </AppText>
+        </Row>
+        <View
+          style={[styles.spacer, { flexBasis: `${100 - (secondIndex + 1) * columnPercent}%` }]}
+        />
       </Row>
-      <Row gap="none" justify="space-between">
+      <Row gap="none">
         <View
           style={[
             styles.line,
             {
-              left: `${halfColumnPercent}%`,
-              right: `${halfColumnPercent}%`,
+              left: `${(firstIndex + 0.5) * columnPercent}%`,
+              width: `${(secondIndex - firstIndex) * columnPercent}%`,
               backgroundColor: colors[color],
             },
           ]}
         />
-        {renderNode(columns[firstIndex])}
-        {renderNode(columns[secondIndex])}
+        {columns.map(({ pillar }, index) => (
+          <Stack key={index} align="center" isFlexible>
+            {(index === firstIndex || index === secondIndex) && renderNode(pillar)}
+          </Stack>
+        ))}
       </Row>
     </Touchable>
   );
@@ -94,6 +93,8 @@ export function RelationLine({ columns, relation }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   label: { paddingTop: spacing.xxs },
+  labelContent: { maxWidth: '100%' },
+  spacer: { flexGrow: 1, flexShrink: 1 },
   line: { position: 'absolute', top: '50%', height: LINE_WIDTH },
   node: {
     minWidth: NODE_DIAMETER,

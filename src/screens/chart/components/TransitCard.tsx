@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '../../../components/atoms/Card';
@@ -16,7 +15,6 @@ import { TransitSummary } from './TransitSummary';
 type Props = { chart: Chart; period: TransitPeriod };
 
 export function TransitCard({ chart, period }: Props): ReactElement {
-  const { t } = useTranslation('chart');
   const transit = analyzeTransit(chart, period.pillar);
   const { stem, branch, tenGod } = transit.pillar;
   return (
@@ -24,10 +22,15 @@ export function TransitCard({ chart, period }: Props): ReactElement {
       <TransitSummary period={period} transit={transit} />
       <RelationDiagram
         natalPillars={chart.pillars}
-        transitColumn={{ label: t(`luck.column.${period.kind}`), pillar: period.pillar }}
+        transitPeriod={period}
         relations={transit.relations}
       />
       <View>
+        {period.termIndex !== undefined && (
+          <DetailRow termId="concept.solar_term">
+            <Term id={getTermId('solarTerm', period.termIndex)} />
+          </DetailRow>
+        )}
         <DetailRow termId={getTermId('stem', stem)} color={getStemElement(stem)}>
           <Term id={`tenGod.${tenGod}`} />
         </DetailRow>

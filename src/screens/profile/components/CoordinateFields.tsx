@@ -16,7 +16,7 @@ const MAX_COORDINATE_TEXT_LENGTH = 24;
 export function CoordinateFields({ form, coordinates }: Props): ReactElement {
   const { t } = useTranslation('profile');
   const language = useLanguage();
-  const { validation, visibleErrors, updateDraft } = form;
+  const { validation, errorMessages, updateDraft } = form;
   const { nearestCity } = validation;
   return (
     <>
@@ -30,7 +30,7 @@ export function CoordinateFields({ form, coordinates }: Props): ReactElement {
         onChangeText={latText => updateDraft({ coordinates: { ...coordinates, latText } })}
         maxLength={MAX_COORDINATE_TEXT_LENGTH}
         hint={t('place.latitudeHint')}
-        error={visibleErrors.lat && t(`errors.${visibleErrors.lat}`)}
+        error={errorMessages.lat}
       />
       <TextField
         {...SIGNED_NUMBER_INPUT_PROPS}
@@ -39,7 +39,7 @@ export function CoordinateFields({ form, coordinates }: Props): ReactElement {
         onChangeText={lngText => updateDraft({ coordinates: { ...coordinates, lngText } })}
         maxLength={MAX_COORDINATE_TEXT_LENGTH}
         hint={t('place.longitudeHint')}
-        error={visibleErrors.lng && t(`errors.${visibleErrors.lng}`)}
+        error={errorMessages.lng}
       />
       {nearestCity && (
         <AppText variant="bodySmall">

@@ -2,7 +2,6 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/atoms/AppText';
-import { FieldError } from '../../../components/atoms/FieldError';
 import { IconButton } from '../../../components/atoms/IconButton';
 import { Row, Stack } from '../../../components/atoms/Stack';
 import { Checkbox } from '../../../components/molecules/Checkbox';
@@ -30,7 +29,7 @@ export function DateFields({ form }: Props): ReactElement {
   const { formatDate } = useFormatters();
   const today = useToday();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { draft, validation, visibleErrors, updateDraft } = form;
+  const { draft, validation, errorMessages, updateDraft } = form;
   const isLunar = draft.date.calendar === 'lunar';
   const repeatedMonth = findRepeatedMonth(draft.date);
 
@@ -60,6 +59,7 @@ export function DateFields({ form }: Props): ReactElement {
       </Stack>
       <DatePartInputs
         date={draft.date}
+        error={errorMessages.date}
         onChange={date => updateDraft({ date, isDateTyped: true })}
       />
       {repeatedMonth !== null && (
@@ -70,7 +70,6 @@ export function DateFields({ form }: Props): ReactElement {
           onChange={isLeapMonth => updateDraft({ date: { ...draft.date, isLeapMonth } })}
         />
       )}
-      {visibleErrors.date && <FieldError message={t(`errors.${visibleErrors.date}`)} />}
       {isLunar && validation.birthDate !== null && (
         <AppText variant="bodySmall" color="onSurfaceVariant">
           {t('date.gregorianDate', { date: formatDate(validation.birthDate) })}

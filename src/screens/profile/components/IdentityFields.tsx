@@ -14,7 +14,7 @@ const GENDERS = ['female', 'male'] as const;
 
 export function IdentityFields({ form }: Props): ReactElement {
   const { t } = useTranslation('profile');
-  const { draft, visibleErrors, updateDraft } = form;
+  const { draft, errorMessages, updateDraft } = form;
   return (
     <>
       <TextField
@@ -23,9 +23,9 @@ export function IdentityFields({ form }: Props): ReactElement {
         onChangeText={name => updateDraft({ name })}
         maxLength={FIELD_LIMITS.profileName}
         showsCounter
-        error={visibleErrors.name && t(`errors.${visibleErrors.name}`)}
+        error={errorMessages.name}
         autoCapitalize="words"
-        autoComplete="name"
+        autoComplete={form.isSelf ? 'name' : 'off'}
         autoCorrect={false}
         returnKeyType="done"
       />
@@ -37,8 +37,8 @@ export function IdentityFields({ form }: Props): ReactElement {
           value={draft.gender}
           onChange={gender => updateDraft({ gender })}
         />
-        {visibleErrors.gender ? (
-          <FieldError message={t(`errors.${visibleErrors.gender}`)} />
+        {errorMessages.gender ? (
+          <FieldError message={errorMessages.gender} />
         ) : (
           <AppText variant="caption" color="onSurfaceVariant">
             {t('identity.genderHint')}

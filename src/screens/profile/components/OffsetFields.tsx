@@ -19,7 +19,7 @@ const MAX_OFFSET_TEXT_LENGTH = 12;
 /** The historical UTC offset, the question about a DST gap or fold, and the override. */
 export function OffsetFields({ form, clock }: Props): ReactElement {
   const { t } = useTranslation(['profile', 'chart']);
-  const { draft, validation, visibleErrors, updateDraft } = form;
+  const { draft, validation, errorMessages, updateDraft } = form;
   const { birthTime, profile } = validation;
   const [firstOffsetMin] = clock.candidateOffsetsMin;
   const isOverridden = draft.offsetOverrideText !== null;
@@ -48,8 +48,8 @@ export function OffsetFields({ form, clock }: Props): ReactElement {
               updateDraft({ selectedOffsetMin, offsetOverrideText: null })
             }
           />
-          {visibleErrors.offset === 'offset_ambiguous' && (
-            <FieldError message={t('errors.offset_ambiguous')} />
+          {!isOverridden && errorMessages.offset !== undefined && (
+            <FieldError message={errorMessages.offset} />
           )}
         </>
       )}
@@ -66,7 +66,7 @@ export function OffsetFields({ form, clock }: Props): ReactElement {
           onChangeText={offsetOverrideText => updateDraft({ offsetOverrideText })}
           maxLength={MAX_OFFSET_TEXT_LENGTH}
           hint={t('clock.offsetHint')}
-          error={visibleErrors.offset && t(`errors.${visibleErrors.offset}`)}
+          error={errorMessages.offset}
         />
       )}
       {profile?.trueSolarTime ? (

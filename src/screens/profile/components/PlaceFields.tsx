@@ -17,7 +17,7 @@ type Props = { form: ProfileFormState; onShowResults: () => void };
 export function PlaceFields({ form, onShowResults }: Props): ReactElement {
   const { t } = useTranslation('profile');
   const language = useLanguage();
-  const { draft, visibleErrors, updateDraft } = form;
+  const { draft, errorMessages, updateDraft } = form;
   const { place, coordinates } = draft;
 
   function describeSuggestion(city: City): { title: string; subtitle: string } {
@@ -67,7 +67,7 @@ export function PlaceFields({ form, onShowResults }: Props): ReactElement {
           onShowResults={onShowResults}
         />
       )}
-      {visibleErrors.place && <FieldError message={t(`errors.${visibleErrors.place}`)} />}
+      {errorMessages.place !== undefined && <FieldError message={errorMessages.place} />}
       {place?.city?.isApproximate && <Notice message={t('place.approximateHint')} />}
       <Button
         variant="text"

@@ -17,7 +17,7 @@ export function TimeFields({ form }: Props): ReactElement {
   const { t } = useTranslation('profile');
   const { TimePicker } = useServices().components;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { draft, validation, visibleErrors, updateDraft } = form;
+  const { draft, validation, errorMessages, updateDraft } = form;
 
   return (
     <>
@@ -31,7 +31,7 @@ export function TimeFields({ form }: Props): ReactElement {
           onBlur={() => updateDraft({ timeText: validation.birthTime ?? draft.timeText })}
           maxLength={MAX_TIME_TEXT_LENGTH}
           hint={t('time.hint')}
-          error={visibleErrors.time && t(`errors.${visibleErrors.time}`)}
+          error={errorMessages.time}
           keyboardType="numbers-and-punctuation"
           autoCorrect={false}
           returnKeyType="done"

@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   createProfileDraft,
   updateProfileDraft,
@@ -16,7 +17,8 @@ export type ProfileFormState = {
   draft: ProfileDraft;
   validation: ProfileValidation;
   /** Empty until the first attempt to save. */
-  visibleErrors: ProfileErrors;
+  errorMessages: Partial<Record<keyof ProfileErrors, string>>;
+  isSelf: boolean;
   isChanged: boolean;
   updateDraft: (changes: Partial<ProfileDraft>) => void;
   showErrors: () => void;
@@ -24,6 +26,7 @@ export type ProfileFormState = {
 
 /** Reads initialProfile once, so a change pulled from another device never replaces typed values. */
 export function useProfileForm({ initialProfile, isSelf }: Options): ProfileFormState {
+  const { t } = useTranslation('profile');
   const today = useToday();
   const [initialDraft] = useState(() => createProfileDraft(initialProfile));
   const [draft, setDraft] = useState(initialDraft);
@@ -32,10 +35,14 @@ export function useProfileForm({ initialProfile, isSelf }: Options): ProfileForm
     () => validateProfileDraft(draft, { today, isSelf }),
     [draft, today, isSelf],
   );
+  const visibleErrors: ProfileErrors = areErrorsVisible ? validation.errors : {};
   return {
     draft,
     validation,
-    visibleErrors: areErrorsVisible ? validation.errors : {},
+    errorMessages: Object.fromEntries(
+      Object.entries(visibleErrors).map(([field, code]) => [field, code && t(`errors.${code}`)]),
+    ),
+    isSelf,
     isChanged: JSON.stringify(draft) !== JSON.stringify(initialDraft),
     updateDraft: changes => setDraft(current => updateProfileDraft(current, changes)),
     showErrors: () => setAreErrorsVisible(true),

@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../../components/atoms/AppText';
+import { Touchable } from '../../../components/atoms/Touchable';
+import type { PillarPosition } from '../../../features/chart';
+import type { TermId } from '../../../features/glossary';
+import { useTerms } from '../../../hooks/useTerms';
+
+type Props = {
+  position: PillarPosition;
+  termId: TermId;
+  /** Shows the term's name below children. */
+  showsName?: boolean;
+  /** Read by screen readers after the term's name. */
+  spokenTermIds?: TermId[];
+  children: ReactNode;
+};
+
+export const CELL_PADDING = 2;
+
+/** One cell of the pillar grid. A tap opens the glossary entry of termId. */
+export function PillarCell({
+  position,
+  termId,
+  showsName = false,
+  spokenTermIds = [],
+  children,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { getTermName, openTerm } = useTerms();
+  const labelTermIds: TermId[] = [`concept.${position}_pillar`, termId, ...spokenTermIds];
+  return (
+    <Touchable
+      aria-label={labelTermIds.map(getTermName).join(t('listSeparator'))}
+      accessibilityHint={t('glossary.openHint')}
+      onPress={() => openTerm(termId)}
+      style={styles.cell}
+    >
+      {children}
+      {showsName && (
+        <AppText variant="caption" color="onSurfaceVariant" align="center">
+          {getTermName(termId)}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    paddingHorizontal: CELL_PADDING,
+  },
+});
