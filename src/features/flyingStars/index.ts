@@ -1,6 +1,6 @@
 export { computeFlyingStarChart, findAdjacentChart, hasReplacementChart } from './chart';
 export type { FlyingStarChart, PalaceStars } from './chart';
-export { getAnnualStar } from './flight';
+export { FLIGHT_PATH, getAnnualStar, getHomePalace } from './flight';
 export type { Palace, Star } from './flight';
 export {
   convertHomeToDraft,

@@ -11,6 +11,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../../components/atoms/Stack';
 import { getTermId } from '../../../features/glossary';
+import { LESSON_COUNT } from '../../../features/learn';
 import { useRecords } from '../../../hooks/useRecords';
 import { useTerms } from '../../../hooks/useTerms';
 import { HomeTile } from './HomeTile';
@@ -63,7 +64,7 @@ export function HomeTiles({ dayMaster }: Props): ReactElement {
       <HomeTile
         name="learn"
         icon={BookOpen}
-        subtitle={t('learn.subtitle', { completedCount, lessonCount: 24 })}
+        subtitle={t('learn.subtitle', { completedCount, lessonCount: LESSON_COUNT })}
         onPress={() => navigate('Learn')}
       />
       <HomeTile
