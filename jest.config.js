@@ -1,7 +1,7 @@
 const SHARED_OPTIONS = {
   modulePathIgnorePatterns: ['<rootDir>/scripts/tables/node_modules', '<rootDir>/build'],
   transformIgnorePatterns: [
-    'node_modules/(?!(react-native[^/]*|@react-native[^/]*|@react-navigation|standard-navigation|@lodev09|gifted-charts-core|lucide-react-native|firebase|@firebase|@litertjs)/)',
+    'node_modules/(?!(react-native[^/]*|@react-native[^/]*|@react-navigation|standard-navigation|@lodev09|gifted-charts-core|lucide-react-native|firebase|@firebase|@litertjs|uuid)/)',
   ],
 };
 
