@@ -126,10 +126,10 @@ describe('Android', () => {
     expect(readSample().cameraHeadingDegrees).toBeCloseTo(60);
   });
 
-  test('a truncated heading is moved to the middle of its degree', () => {
+  test('the dial heading is that of the heading event', () => {
     const { emitPose, readSample } = startSensors('android');
 
-    emitPose(0, { heading: 359 });
+    emitPose(0, { heading: 359.5 });
 
     expect(readSample().headingDegrees).toBe(359.5);
   });

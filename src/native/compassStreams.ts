@@ -44,8 +44,6 @@ const MAX_CAMERA_ELEVATION_DEGREES = 60;
 const MIN_FIELD_MICROTESLA = 20;
 const MAX_FIELD_MICROTESLA = 70;
 const ABNORMAL_FIELD_DURATION_MS = 1000;
-/** The Android module truncates the heading to an integer, which lowers it by 0.5° on average. */
-const ANDROID_TRUNCATION_BIAS_DEGREES = 0.5;
 
 const IOS_MAX_HEADING_ERROR_DEGREES = 20;
 /** Core Location reverses the heading when the camera is about 45° above the horizon. */
@@ -89,7 +87,7 @@ export function observeAndroidSamples(streams: SensorStreams): Observable<Compas
         ? getCameraHeadingFromQuaternion(quaternion)
         : getCameraHeadingFromField(up, magneticField);
       return {
-        headingDegrees: normalizeDegrees(event.heading + ANDROID_TRUNCATION_BIAS_DEGREES),
+        headingDegrees: normalizeDegrees(event.heading),
         cameraHeadingDegrees: hasCameraHeading ? cameraHeadingDegrees : null,
         tilt: getTilt(up),
         needsCalibration,

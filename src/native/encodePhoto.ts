@@ -6,10 +6,15 @@ import type { Photo } from '../services/camera';
 
 /** Downscales image to a JPEG, and disposes of image because its pixels are native memory. */
 export async function encodePhoto(image: Image): Promise<Photo> {
-  const { width, height } = getUploadSize(image);
-  const resized = await image.resizeAsync(width, height).finally(() => image.dispose());
-  const { buffer } = await resized
-    .toEncodedImageDataAsync('jpg', UPLOAD_JPEG_QUALITY * 100)
-    .finally(() => resized.dispose());
-  return { base64: fromByteArray(new Uint8Array(buffer)) };
+  try {
+    const { width, height } = getUploadSize(image);
+    const resizedImage = await image.resizeAsync(width, height);
+    const { buffer } = await resizedImage
+      .toEncodedImageDataAsync('jpg', UPLOAD_JPEG_QUALITY * 100)
+      .finally(() => resizedImage.dispose());
+    return { base64: fromByteArray(new Uint8Array(buffer)) };
+  } finally {
+    // Only after encoding: on Android, a resize to the same size shares the source's bitmap.
+    image.dispose();
+  }
 }

@@ -103,3 +103,12 @@ test('a reading locked during a turn is unsteady', () => {
 
   expect(selectReadingStatus(getState())).toBe('unsteady');
 });
+
+test('the manual heading starts from the displayed heading when the sensor fails', () => {
+  const { compass, getState } = connectStore();
+  compass.emitSample({ headingDegrees: 171.638 });
+
+  compass.setAvailable(false);
+
+  expect(getState().headingDegrees).toBe(172);
+});

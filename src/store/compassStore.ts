@@ -65,6 +65,7 @@ export function createCompassStore(): CompassStore {
     markUnavailable: () =>
       set({
         sensorStatus: 'unavailable',
+        headingDegrees: selectDisplayedHeading(get()),
         cameraHeadingDegrees: null,
         needsCalibration: false,
         measurement: null,
@@ -89,7 +90,7 @@ export function selectDisplayedHeading(state: CompassState): number {
   return isLive ? roundHeading(state.headingDegrees, 0) : state.headingDegrees;
 }
 
-/** Returns the heading that the user locked or, without a sensor, set by hand. */
+/** Returns the heading that the user locked or, without a sensor, set manually. */
 export function selectChosenFacing(state: CompassState): HeadingMeasurement | undefined {
   if (state.sensorStatus === 'unavailable') {
     return { headingDegrees: state.headingDegrees, spreadDegrees: 0 };

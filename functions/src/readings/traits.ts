@@ -1,7 +1,7 @@
 /** The 20th, 50th and 80th percentiles of a ratio in the reference photos. */
 export type Quantiles = { p20: number; p50: number; p80: number };
 
-export type TraitLevel = 'low' | 'typical' | 'high';
+type TraitLevel = 'low' | 'typical' | 'high';
 
 export type Trait<Name extends string> = { name: Name; ratio: number; level: TraitLevel };
 

@@ -20,7 +20,7 @@ import { PERIODS } from './periods';
 
 export type PalaceStars = { baseStar: Star; mountainStar: Star; waterStar: Star };
 
-export type FlyingStarInput = {
+type FlyingStarInput = {
   period: number;
   facingDegrees: number;
   /** Ignored unless hasReplacementChart(facingDegrees). */

@@ -11,7 +11,7 @@ export const PERIODS: readonly number[] = [1, 2, 3, 4, 5, 6, 7, 8, 9];
 const FIRST_PERIOD_START_YEAR = 1864;
 const YEARS_PER_PERIOD = 20;
 
-export type PeriodChange = { date: string; periodBefore: number; periodAfter: number };
+type PeriodChange = { date: string; periodBefore: number; periodAfter: number };
 
 /** Returns the period, 1 to 9, of the year that starts at the Lichun of solarYear. */
 export function getPeriod(solarYear: number): number {

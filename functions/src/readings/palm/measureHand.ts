@@ -5,7 +5,7 @@ import { FINGERS, INDEX_BASE, LITTLE_BASE, measurePalmLength } from './handSkele
 
 const HAND_TRAITS = ['palmAspect', 'fingerLength', 'indexToRing', 'littleToRing'] as const;
 
-export type HandTraitName = (typeof HAND_TRAITS)[number];
+type HandTraitName = (typeof HAND_TRAITS)[number];
 export type HandMeasurements = { element: Element; traits: Trait<HandTraitName>[] };
 type HandRatios = Record<HandTraitName, number>;
 

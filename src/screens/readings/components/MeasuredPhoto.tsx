@@ -13,7 +13,7 @@ import { PhotoFrame } from './PhotoFrame';
 type Props = { photo: Photo; overlay: ReadingOverlay };
 
 const VIEW_BOX_WIDTH = 300;
-/** A taller photo is letterboxed, so that the reading stays within reach. */
+/** A taller photo is letterboxed, so that less scrolling is needed to reach the text. */
 const MIN_FRAME_ASPECT_RATIO = 3 / 4;
 
 const FEATURE_STYLES: Record<OverlayPath['feature'], { color: ColorRole; width: number }> = {
@@ -24,7 +24,7 @@ const FEATURE_STYLES: Record<OverlayPath['feature'], { color: ColorRole; width: 
   life_line: { color: 'wood', width: 3 },
 };
 
-/** The photo under its measured features, with a legend. Place it on a hero surface. */
+/** The photo under its measured features, with a legend. It needs the colours of a HeroTheme. */
 export function MeasuredPhoto({ photo, overlay }: Props): ReactElement {
   const { t } = useTranslation('photo');
   const { colors } = useTheme();

@@ -42,9 +42,13 @@ function formatPoint(distance: number, degrees: number): string {
   return `${(distance * Math.sin(radians)).toFixed(2)} ${(-distance * Math.cos(radians)).toFixed(2)}`;
 }
 
-export function getRadialLinesPath(anglesDegrees: number[], from: number, to: number): string {
+function getRadialLinesPath(
+  anglesDegrees: number[],
+  innerRadius: number,
+  outerRadius: number,
+): string {
   return anglesDegrees
-    .map(degrees => `M${formatPoint(from, degrees)}L${formatPoint(to, degrees)}`)
+    .map(degrees => `M${formatPoint(innerRadius, degrees)}L${formatPoint(outerRadius, degrees)}`)
     .join('');
 }
 
