@@ -33,7 +33,7 @@ test('Today shows something to do and avoid, the best hours and the direction', 
   await openSection('today');
 
   for (const expectedText of [
-    'Thank someone who taught you',
+    'Learn one thing by heart',
     'Agreeing only to be polite',
     '07:00 – 09:00',
     t('terms:direction.NE'),

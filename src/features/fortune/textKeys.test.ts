@@ -57,17 +57,9 @@ test("one user's text is not repeated whole within a month", () => {
   expect(repeatedTexts).toEqual([]);
 });
 
-test('the headline has the tone of the total', () => {
+test.each(['headline', 'suggestion'] as const)('the %s has the tone of the total', textName => {
   const mismatch = fortunes.find(
-    ({ textKeys, total }) => !textKeys.headline.endsWith(getTone(total)),
-  );
-
-  expect(mismatch).toBeUndefined();
-});
-
-test('the suggestion is gentle exactly when the total is low', () => {
-  const mismatch = fortunes.find(
-    ({ textKeys, total }) => textKeys.suggestion.endsWith('gentle') !== (getTone(total) === 'low'),
+    ({ textKeys, total }) => !textKeys[textName].endsWith(getTone(total)),
   );
 
   expect(mismatch).toBeUndefined();

@@ -30,10 +30,10 @@ function getNatalTopic(factor: Factor): ScoredStar | RelationTopic {
   return factor.delta > 0 ? 'harmony' : 'friction';
 }
 
-/** A chart favours only two or three roles, so high scores distinguish both Ten Gods of each. */
+/** Low scores are the least frequent, so the two Ten Gods of a role share one low passage. */
 function getPassageTopic(factor: Factor, tone: Tone): string {
   if ('reading' in factor) {
-    return tone === 'high' ? factor.reading.tenGod : factor.reading.role;
+    return tone === 'low' ? factor.reading.role : factor.reading.tenGod;
   }
   return getNatalTopic(factor);
 }
@@ -74,7 +74,7 @@ export function selectDailyTextKeys(chart: Chart, fortune: Fortune): DailyTextKe
   return {
     headline: `${stem.tenGod}.${tone}`,
     passages: mapAreas(area => selectPassageKey(fortune, area, stem.role)),
-    suggestion: `${branch.tenGod}.${tone === 'low' ? 'gentle' : 'active'}`,
+    suggestion: `${branch.tenGod}.${tone}`,
     caution: selectCautionKey(fortune),
   };
 }

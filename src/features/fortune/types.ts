@@ -67,8 +67,8 @@ export type RelationTopic = 'harmony' | 'friction';
 
 /** An area, the tone of its score and the topic of a factor. */
 export type PassageKey =
-  | `${Area}.high.${TenGod}`
-  | `${Area}.${'steady' | 'low'}.${ElementRole}`
+  | `${Area}.${'high' | 'steady'}.${TenGod}`
+  | `${Area}.low.${ElementRole}`
   | `${Exclude<Area, 'wealth'>}.${'high.harmony' | 'low.friction'}`
   | `love.high.${'peach_blossom' | 'red_phoenix'}`
   | `career.high.${'academic' | 'travelling_horse'}`
@@ -82,7 +82,7 @@ export type CompanionKey = `${Element}.${'helpful' | 'taxing'}` | RelationTopic 
 export type DailyTextKeys = {
   headline: `${TenGod}.${Tone}`;
   passages: Record<Area, PassageKey>;
-  suggestion: `${TenGod}.${'active' | 'gentle'}`;
+  suggestion: `${TenGod}.${Tone}`;
   caution: TenGod | 'clash' | 'harm' | 'punishment';
 };
 

@@ -12,7 +12,7 @@ import { HomeTiles } from './components/HomeTiles';
 import { TodayHero } from './components/TodayHero';
 
 export function HomeScreen(): ReactElement | null {
-  const { t } = useTranslation('fortune');
+  const { t } = useTranslation('home');
   const { formatDate } = useFormatters();
   const today = useToday();
   const subject = useFortuneSubject();
@@ -22,7 +22,7 @@ export function HomeScreen(): ReactElement | null {
   return (
     <Screen
       eyebrow={formatDate(today, 'weekdayDayMonth')}
-      title={t('home.greeting', { name: subject.profile.name })}
+      title={t('greeting', { name: subject.profile.name })}
       actions={<PointBalanceChip />}
     >
       <TodayHero fortune={computeDailyFortune(subject.chart, today, subject.loveStar)} />

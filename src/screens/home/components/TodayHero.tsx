@@ -12,7 +12,7 @@ import { spacing } from '../../../theme';
 type Props = { fortune: DailyFortune };
 
 export function TodayHero({ fortune }: Props): ReactElement {
-  const { t } = useTranslation('fortune');
+  const { t } = useTranslation(['fortune', 'home']);
   const navigation = useNavigation();
   return (
     <FortuneHero
@@ -25,7 +25,7 @@ export function TodayHero({ fortune }: Props): ReactElement {
           style={styles.link}
         >
           <AppText variant="label" color="secondary">
-            {t('home.why', { score: fortune.total })}
+            {t('home:why', { score: fortune.total })}
           </AppText>
         </Touchable>
       }
