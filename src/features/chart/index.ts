@@ -9,7 +9,7 @@ export type { Derivation } from './derivation';
 export { STRONG_SHARE_LIMIT, WEAK_SHARE_LIMIT } from './elementAnalysis';
 export { listKuaDirections } from './kua';
 export type { KuaDirection } from './kua';
-export { findLuckCycle, listSolarYears } from './luckCycles';
+export { findLuckCycle, listSolarYears, YEARS_PER_CYCLE } from './luckCycles';
 export { getLuckyItems } from './luckyItems';
 export { listPillarDetails } from './pillarDetails';
 export type { PillarDetail } from './pillarDetails';

@@ -13,7 +13,7 @@ import type { BirthMoment } from './birthMoment';
 import type { Luck, LuckCycle } from './types';
 
 const LUCK_CYCLE_COUNT = 10;
-const YEARS_PER_CYCLE = 10;
+export const YEARS_PER_CYCLE = 10;
 /** Three days between the birth and the 节 count as one year of life. */
 const MS_PER_LUCK_YEAR = 3 * MS_PER_DAY;
 const MS_PER_YEAR = 365.2425 * MS_PER_DAY;

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/atoms/AppText';
+import { Badge } from '../../../components/atoms/Badge';
+import { Card } from '../../../components/atoms/Card';
+import { Row } from '../../../components/atoms/Stack';
+import type { ReportPeriod } from '../../../features/reports';
+import { useParagraphFormatter } from '../useParagraphFormatter';
+import { InsetPanel } from './InsetPanel';
+import { CycleHeader, MonthHeader } from './PeriodHeaders';
+import { TermRow } from './TermRow';
+
+type Props = { period: ReportPeriod; today: string };
+
+/** A luck cycle or a month of a report. */
+export function PeriodCard({ period, today }: Props): ReactElement {
+  const { t } = useTranslation(['reports', 'chart']);
+  const formatParagraph = useParagraphFormatter();
+  const isCycle = period.kind === 'cycle';
+  const { startDate, endDate } = isCycle ? period.luckCycle : period.fortune.month;
+  return (
+    <Card>
+      {isCycle ? (
+        <CycleHeader luckCycle={period.luckCycle} />
+      ) : (
+        <MonthHeader fortune={period.fortune} />
+      )}
+      <Row gap="xs" canWrap>
+        {startDate <= today && today < endDate && <Badge tone="primary" label={t('chart:now')} />}
+        {isCycle && (
+          <Badge
+            tone={period.tone === 'supportive' ? 'gold' : 'neutral'}
+            label={t(`reader.tones.${period.tone}`)}
+          />
+        )}
+        <AppText variant="captionStrong" color="secondary">
+          {isCycle
+            ? t('reader.bestYear', { year: period.bestYear })
+            : t('reader.bestArea', {
+                area: t(`sections.${period.bestArea.titleKey}`),
+                score: period.bestArea.score,
+              })}
+        </AppText>
+      </Row>
+      {period.paragraphs.map(paragraph => (
+        <AppText key={paragraph.key} selectable>
+          {formatParagraph(paragraph)}
+        </AppText>
+      ))}
+      <InsetPanel>
+        <AppText variant="bodySmall" color="onSurfaceVariant">
+          {formatParagraph(period.question)}
+        </AppText>
+      </InsetPanel>
+      <TermRow termIds={period.termIds} />
+    </Card>
+  );
+}
