@@ -1,4 +1,5 @@
 export { darkColors, lightColors, sealColors, type ColorRole, type Colors } from './colors';
+export { estimateMinLabelWidth } from './labelWidth';
 export { motion } from './motion';
 export { radius } from './radius';
 export { shadows } from './shadows';

@@ -16,7 +16,7 @@ type TextSpecification = {
   textTransform?: 'uppercase';
 };
 
-const TEXT_SPECIFICATIONS = {
+export const TEXT_SPECIFICATIONS = {
   display: { fontSize: 56, lineHeight: 68, fontWeight: '800', letterSpacing: -1 },
   title: { fontSize: 32, lineHeight: 40, fontWeight: '800', letterSpacing: -0.6 },
   compactTitle: { fontSize: 24, lineHeight: 32, fontWeight: '800', letterSpacing: -0.4 },

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import type { DailyFortune } from '../../features/fortune';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { AppText } from '../atoms/AppText';
 import { Card } from '../atoms/Card';
 import { Row } from '../atoms/Stack';
@@ -9,17 +10,27 @@ import { Swatch } from '../atoms/Swatch';
 
 type Props = { fortune: DailyFortune };
 
-type LuckyCardProps = { label: string; value: string | number; leading?: ReactNode };
+type LuckyCardProps = {
+  label: string;
+  value: string | number;
+  leading?: ReactNode;
+  style: ViewStyle;
+};
 
-function LuckyCard({ label, value, leading }: LuckyCardProps): ReactElement {
+function LuckyCard({ label, value, leading, style }: LuckyCardProps): ReactElement {
+  const isCompact = useIsCompact();
   return (
-    <Card gap="none" padding="sm" style={styles.card}>
+    <Card gap="none" padding="sm" style={[styles.card, style]}>
       <AppText variant="caption" color="onSurfaceVariant" align="center">
         {label}
       </AppText>
       <Row gap="xs">
         {leading}
-        <AppText variant="heading" numberOfLines={1} adjustsFontSizeToFit>
+        <AppText
+          variant={isCompact ? 'bodyStrong' : 'heading'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {value}
         </AppText>
       </Row>
@@ -36,12 +47,16 @@ export function LuckyPair({ fortune }: Props): ReactElement {
         label={t('lucky.colour')}
         value={t(`terms:colour.${fortune.luckyColour}`)}
         leading={<Swatch color={fortune.luckyColour} />}
+        style={styles.colour}
       />
-      <LuckyCard label={t('lucky.number')} value={fortune.luckyNumber} />
+      <LuckyCard label={t('lucky.number')} value={fortune.luckyNumber} style={styles.number} />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, alignItems: 'center', justifyContent: 'space-between' },
+  card: { alignItems: 'center', justifyContent: 'space-between' },
+  // A long colour name takes width from the number's card.
+  colour: { minWidth: '48%', maxWidth: '60%' },
+  number: { flex: 1 },
 });

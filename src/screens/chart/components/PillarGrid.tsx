@@ -10,8 +10,7 @@ import { BranchGlyph, StemGlyph } from '../../../components/molecules/PillarGlyp
 import { PILLAR_POSITIONS, type ChartPillar, type PillarPosition } from '../../../features/chart';
 import { getTermGlyph, getTermId } from '../../../features/glossary';
 import { useTerms } from '../../../hooks/useTerms';
-import { SCREEN_GUTTER, spacing } from '../../../theme';
-import { estimateMinLabelWidth } from '../labelWidth';
+import { estimateMinLabelWidth, SCREEN_GUTTER, spacing } from '../../../theme';
 import { COLUMN_LABEL_PROPS, getTenGodTermId, listPillarTermIds } from '../pillarLabels';
 import { ColumnHighlight } from './ColumnHighlight';
 import { CELL_PADDING, PillarCell } from './PillarCell';

@@ -1,39 +1,33 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/atoms/AppText';
 import { IconBadge } from '../../../components/atoms/IconBadge';
 import { Stack } from '../../../components/atoms/Stack';
 import { Touchable } from '../../../components/atoms/Touchable';
-import { useIsCompact } from '../../../hooks/useIsCompact';
 import { radius, shadows, spacing, useTheme } from '../../../theme';
+import type { TileLayout } from './tileLayout';
 
 type Props = {
-  name: 'fortune' | 'chart' | 'almanac' | 'compass' | 'iching' | 'readings' | 'learn' | 'points';
+  testID: string;
   icon: LucideIcon;
+  title: string;
   subtitle: string;
+  layout: TileLayout;
   onPress: () => void;
 };
 
-export function HomeTile({ name, icon, subtitle, onPress }: Props): ReactElement {
-  const { t } = useTranslation('home');
+export function HomeTile({ testID, icon, title, subtitle, layout, onPress }: Props): ReactElement {
   const { colors } = useTheme();
-  const isCompact = useIsCompact();
   return (
     <Touchable
-      testID={`tile-${name}`}
+      testID={testID}
       onPress={onPress}
-      style={[
-        styles.tile,
-        isCompact ? styles.compact : styles.regular,
-        shadows.card,
-        { backgroundColor: colors.surfaceBright },
-      ]}
+      style={[styles.tile, styles[layout], shadows.card, { backgroundColor: colors.surfaceBright }]}
     >
       <IconBadge icon={icon} />
-      <Stack gap="none" isFlexible={!isCompact}>
-        <AppText variant="bodyStrong">{t(`${name}.title`)}</AppText>
+      <Stack gap="none" isFlexible={layout !== 'vertical'}>
+        <AppText variant="bodyStrong">{title}</AppText>
         <AppText variant="caption" color="onSurfaceVariant">
           {subtitle}
         </AppText>
@@ -48,8 +42,11 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minHeight: 84,
     gap: spacing.xs,
+    padding: spacing.sm,
+    paddingRight: spacing.xs,
     borderRadius: radius.tile,
   },
-  regular: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm },
-  compact: { justifyContent: 'flex-start', padding: spacing.md, paddingRight: spacing.xs },
+  horizontal: { flexDirection: 'row', alignItems: 'center' },
+  vertical: { justifyContent: 'flex-start', paddingBottom: spacing.md },
+  fullWidth: { flexBasis: '100%', flexDirection: 'row', alignItems: 'center' },
 });

@@ -9,12 +9,15 @@ import Hand from 'lucide-react-native/icons/hand';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Row } from '../../../components/atoms/Stack';
 import { getTermId } from '../../../features/glossary';
 import { LESSON_COUNT } from '../../../features/learn';
 import { useRecords } from '../../../hooks/useRecords';
 import { useTerms } from '../../../hooks/useTerms';
+import { estimateMinLabelWidth } from '../../../theme';
 import { HomeTile } from './HomeTile';
+import { selectTileLayout } from './tileLayout';
 
 type Props = { dayMaster: number };
 
@@ -23,56 +26,40 @@ export function HomeTiles({ dayMaster }: Props): ReactElement {
   const { navigate } = useNavigation();
   const { getTermName } = useTerms();
   const completedCount = useRecords('lessonProgress').length;
+  const { width, fontScale } = useWindowDimensions();
+
+  const dayMasterName = getTermName(getTermId('stem', dayMaster));
+  const lessonProgress = t('learn.subtitle', { completedCount, lessonCount: LESSON_COUNT });
+  const tiles = [
+    { name: 'fortune', icon: Sparkles, routeName: 'FortuneTab', subtitle: t('fortune.subtitle') },
+    { name: 'chart', icon: Columns4, routeName: 'ChartTab', subtitle: dayMasterName },
+    {
+      name: 'almanac',
+      icon: CalendarDays,
+      routeName: 'AlmanacTab',
+      subtitle: t('almanac.subtitle'),
+    },
+    { name: 'compass', icon: Compass, routeName: 'Compass', subtitle: t('compass.subtitle') },
+    { name: 'iching', icon: Coins, routeName: 'IChing', subtitle: t('iching.subtitle') },
+    { name: 'readings', icon: Hand, routeName: 'Readings', subtitle: t('readings.subtitle') },
+    { name: 'learn', icon: BookOpen, routeName: 'Learn', subtitle: lessonProgress },
+    { name: 'points', icon: Gift, routeName: 'Points', subtitle: t('points.subtitle') },
+  ] as const;
+  const titles = tiles.map(tile => t(`${tile.name}.title`));
+  const layout = selectTileLayout(width, estimateMinLabelWidth(titles, fontScale, 'bodyStrong'));
   return (
     <Row canWrap align="stretch">
-      <HomeTile
-        name="fortune"
-        icon={Sparkles}
-        subtitle={t('fortune.subtitle')}
-        onPress={() => navigate('FortuneTab')}
-      />
-      <HomeTile
-        name="chart"
-        icon={Columns4}
-        subtitle={getTermName(getTermId('stem', dayMaster))}
-        onPress={() => navigate('ChartTab')}
-      />
-      <HomeTile
-        name="almanac"
-        icon={CalendarDays}
-        subtitle={t('almanac.subtitle')}
-        onPress={() => navigate('AlmanacTab')}
-      />
-      <HomeTile
-        name="compass"
-        icon={Compass}
-        subtitle={t('compass.subtitle')}
-        onPress={() => navigate('Compass')}
-      />
-      <HomeTile
-        name="iching"
-        icon={Coins}
-        subtitle={t('iching.subtitle')}
-        onPress={() => navigate('IChing')}
-      />
-      <HomeTile
-        name="readings"
-        icon={Hand}
-        subtitle={t('readings.subtitle')}
-        onPress={() => navigate('Readings')}
-      />
-      <HomeTile
-        name="learn"
-        icon={BookOpen}
-        subtitle={t('learn.subtitle', { completedCount, lessonCount: LESSON_COUNT })}
-        onPress={() => navigate('Learn')}
-      />
-      <HomeTile
-        name="points"
-        icon={Gift}
-        subtitle={t('points.subtitle')}
-        onPress={() => navigate('Points')}
-      />
+      {tiles.map(({ name, icon, routeName, subtitle }, index) => (
+        <HomeTile
+          key={name}
+          testID={`tile-${name}`}
+          icon={icon}
+          title={titles[index]}
+          subtitle={subtitle}
+          layout={layout}
+          onPress={() => navigate(routeName)}
+        />
+      ))}
     </Row>
   );
 }

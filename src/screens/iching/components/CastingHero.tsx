@@ -1,27 +1,35 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/atoms/AppText';
 import { Icon } from '../../../components/atoms/Icon';
 import { Row, Stack } from '../../../components/atoms/Stack';
 import { HeroCard } from '../../../components/molecules/HeroCard';
 import type { CastingResult } from '../../../features/iching';
 import { useHexagramTexts } from '../../../hooks/useHexagramTexts';
-import { spacing } from '../../../theme';
+import { estimateMinLabelWidth, SCREEN_GUTTER, sizes, spacing } from '../../../theme';
 import { HexagramEmblem } from './HexagramEmblem';
 
 type Props = { question: string | null; result: CastingResult };
 
+/** The two hexagrams are side by side, or one above the other when their names need more width. */
 export function CastingHero({ question, result }: Props): ReactElement {
   const { t } = useTranslation(['iching', 'common']);
   const { getNumberedName } = useHexagramTexts();
   const { primary, transformed, changingLineIndexes } = result;
   const numbers = changingLineIndexes.map(index => index + 1).join(t('common:listSeparator'));
 
+  const { width, fontScale } = useWindowDimensions();
+  const columnWidth = (width - 4 * SCREEN_GUTTER - sizes.icon) / 2;
+  const names = [primary, transformed ?? primary].map(getNumberedName);
+  const isHorizontal = estimateMinLabelWidth(names, fontScale, 'label') <= columnWidth;
+  const Container = isHorizontal ? Row : Stack;
+
   function renderHexagram(hexagramNumber: number, markedLineIndexes: number[]): ReactElement {
     return (
-      <Stack gap="xxs" isFlexible>
+      <Stack gap="xxs" isFlexible={isHorizontal}>
         <HexagramEmblem hexagramNumber={hexagramNumber} changingLineIndexes={markedLineIndexes} />
         <AppText variant="label" align="center">
           {getNumberedName(hexagramNumber)}
@@ -37,17 +45,17 @@ export function CastingHero({ question, result }: Props): ReactElement {
           {question}
         </AppText>
       ) : null}
-      <Row gap="none" align="flex-start">
+      <Container gap="none" align="stretch">
         {renderHexagram(primary, changingLineIndexes)}
         {transformed !== null && (
           <>
-            <View style={styles.arrow}>
-              <Icon icon={ArrowRight} color="onSurfaceVariant" />
+            <View style={isHorizontal ? styles.rightArrow : styles.downArrow}>
+              <Icon icon={isHorizontal ? ArrowRight : ArrowDown} color="onSurfaceVariant" />
             </View>
             {renderHexagram(transformed, [])}
           </>
         )}
-      </Row>
+      </Container>
       <AppText variant="bodySmall" color="onSurfaceVariant" align="center">
         {transformed === null
           ? t('result.noChangingLines')
@@ -57,4 +65,7 @@ export function CastingHero({ question, result }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ arrow: { paddingTop: spacing.xl } });
+const styles = StyleSheet.create({
+  rightArrow: { paddingTop: spacing.xl },
+  downArrow: { alignItems: 'center', paddingVertical: spacing.sm },
+});
