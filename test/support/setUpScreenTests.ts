@@ -16,3 +16,9 @@ globalThis.setTimeout = new Proxy(setTimeout, {
 afterAll(() => {
   timeoutIds.forEach(timeoutId => clearTimeout(timeoutId));
 });
+
+// Responses from the emulators update the app at any time, so not every update can be inside act().
+// Testing Library still enables the flag during its own render and fireEvent calls.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
