@@ -2,7 +2,7 @@ import { getCyclePillar, getMonthPillar, getYearPillar, type Pillar } from '../c
 import { getCalendarYear } from './calendarTable';
 import { MS_PER_DAY, MS_PER_SECOND } from './dates';
 import { locateSolarMonth, type SolarMonthPosition } from './solarMonths';
-import { getChinaDayNumber } from './solarTerms';
+import { findCurrentSolarTerm, getChinaDayNumber } from './solarTerms';
 
 /** 1970-01-01 was a 辛巳 day. */
 const EPOCH_CYCLE_INDEX = 17;
@@ -48,4 +48,21 @@ export function getCalendarDay(dayNumber: number): CalendarDay {
     dayPillar: getDayPillar(dayNumber),
     termIndex: dayNumber === nearestTermDayNumber ? nearestTermIndex : null,
   };
+}
+
+/** Equals getCalendarDay for each of dayCount days, but locates the month once per solar term. */
+export function listCalendarDays(startDayNumber: number, dayCount: number): CalendarDay[] {
+  const days: CalendarDay[] = [];
+  let nextTermDayNumber = startDayNumber;
+  for (let dayNumber = startDayNumber; days.length < dayCount; dayNumber++) {
+    if (dayNumber === nextTermDayNumber) {
+      days.push(getCalendarDay(dayNumber));
+      nextTermDayNumber = getChinaDayNumber(findCurrentSolarTerm(dayNumber).endMs);
+    } else {
+      const { solarYear, monthIndex, yearPillar, monthPillar } = days[days.length - 1];
+      const dayPillar = getDayPillar(dayNumber);
+      days.push({ solarYear, monthIndex, yearPillar, monthPillar, dayPillar, termIndex: null });
+    }
+  }
+  return days;
 }

@@ -1,4 +1,9 @@
-export { getCalendarDay, getDayPillar, getSolarTermDayNumber } from './calendarDays';
+export {
+  getCalendarDay,
+  getDayPillar,
+  getSolarTermDayNumber,
+  listCalendarDays,
+} from './calendarDays';
 export type { CalendarDay } from './calendarDays';
 export { FIRST_TABLE_YEAR, LAST_TABLE_YEAR } from './calendarTable';
 export type { CalendarYear } from './calendarTable';
@@ -28,6 +33,7 @@ export { findSolarMonth, listSolarMonths } from './solarMonths';
 export type { SolarMonth } from './solarMonths';
 export {
   CHINA_UTC_OFFSET_MIN,
+  findCurrentSolarTerm,
   getChinaDayNumber,
   getSolarTermInstantMs,
   LICHUN_TERM_INDEX,

@@ -56,6 +56,8 @@ declare module 'lunar-javascript' {
     getDayJi(): string[];
     getDayJiShen(): string[];
     getDayXiongSha(): string[];
+    getDaySha(): string;
+    getFestivals(): string[];
     getJieQi(): string;
     getXiu(): string;
     getZhiXing(): string;

@@ -14,6 +14,8 @@ const SOLVER_EPOCH_MS = Date.UTC(2000, 0, 1, 12) - CHINA_UTC_OFFSET_MIN * MS_PER
 /** Its solar longitude accumulates from the March equinox of 1999, 19 terms before 小寒 of 2000. */
 const SOLVER_EPOCH_TERM_COUNT = 19;
 
+type SolarTermPeriod = { termIndex: number; startMs: number; endMs: number };
+
 /** Solves for the Unix second at which the sun reaches a term's longitude. */
 export function solveSolarTerm(year: number, termIndex: number): number {
   const termCount = (year - 2000) * SOLAR_TERM_COUNT + termIndex + SOLVER_EPOCH_TERM_COUNT;
@@ -38,4 +40,20 @@ export function getSolarTermInstantMs(year: number, termIndex: number): number {
 /** Returns the day number of the Chinese calendar's date at instantMs. */
 export function getChinaDayNumber(instantMs: number): number {
   return Math.floor((instantMs + CHINA_UTC_OFFSET_MIN * MS_PER_MINUTE) / MS_PER_DAY);
+}
+
+/** Returns the latest solar term (0 = 小寒) that starts on or before the date dayNumber in UTC+8. */
+export function findCurrentSolarTerm(dayNumber: number): SolarTermPeriod {
+  const midnight = new Date(dayNumber * MS_PER_DAY);
+  const year = midnight.getUTCFullYear();
+  // Searches backwards from the second of the Gregorian month's two terms.
+  let termIndex = midnight.getUTCMonth() * 2 + 1;
+  while (getChinaDayNumber(getSolarTermInstantMs(year, termIndex)) > dayNumber) {
+    termIndex -= 1;
+  }
+  return {
+    termIndex: wrapIndex(termIndex, SOLAR_TERM_COUNT),
+    startMs: getSolarTermInstantMs(year, termIndex),
+    endMs: getSolarTermInstantMs(year, termIndex + 1),
+  };
 }
