@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CalendarSearch from 'lucide-react-native/icons/calendar-search';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '../../components/atoms/Chip';
+import { Row } from '../../components/atoms/Stack';
+import { ChipGroup } from '../../components/molecules/ChipGroup';
+import { Disclaimer } from '../../components/molecules/Disclaimer';
+import { ListRow } from '../../components/molecules/ListRow';
+import { Screen } from '../../components/organisms/Screen';
+import {
+  ALMANAC_RANGE,
+  clampDate,
+  EVENT_TYPES,
+  getAlmanacDay,
+  isFavoredDay,
+  type AlmanacDay,
+  type EventType,
+} from '../../features/almanac';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useServices } from '../../hooks/useServices';
+import { useToday } from '../../hooks/useToday';
+import { DateStepper } from './components/DateStepper';
+import { DaySummary } from './components/month/DaySummary';
+import { MonthGrid } from './components/month/MonthGrid';
+import { ObservanceList } from './components/month/ObservanceList';
+import { useAlmanacText } from './hooks/useAlmanacText';
+import { useUserYearBranch } from './hooks/useUserYearBranch';
+
+export function AlmanacScreen(): ReactElement {
+  const { t } = useTranslation('almanac');
+  const { navigate } = useNavigation();
+  const { DatePicker } = useServices().components;
+  const { formatDate } = useFormatters();
+  const { formatLunarYear, getAnimalName } = useAlmanacText();
+  const userBranch = useUserYearBranch();
+  const today = useToday();
+  // While pickedDate is null, the selection follows the local date.
+  const [pickedDate, setPickedDate] = useState<string | null>(null);
+  const [eventType, setEventType] = useState<EventType | null>(null);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const date = clampDate(pickedDate ?? today, ALMANAC_RANGE);
+  const selectedDay = getAlmanacDay(date);
+
+  function getClashLabel(day: AlmanacDay): string | undefined {
+    return day.clashBranch === userBranch
+      ? t('clash.withUser', { animal: getAnimalName(userBranch) })
+      : undefined;
+  }
+
+  return (
+    <Screen
+      eyebrow={formatLunarYear(selectedDay.lunarDate)}
+      title={formatDate(date, 'monthYear')}
+      actions={
+        <DateStepper unit="month" date={date} range={ALMANAC_RANGE} onChange={setPickedDate} />
+      }
+    >
+      <ChipGroup<EventType | 'all'>
+        layout="scroll"
+        label={t('search.event')}
+        options={[
+          { value: 'all', label: t('month.allDays') },
+          ...EVENT_TYPES.map(value => ({ value, label: t(`event.${value}`) })),
+        ]}
+        value={eventType ?? 'all'}
+        onChange={value => setEventType(value === 'all' ? null : value)}
+      />
+      <MonthGrid
+        selectedDate={date}
+        range={ALMANAC_RANGE}
+        highlight={eventType && { eventType, isSuitable: day => isFavoredDay(day, eventType) }}
+        getClashLabel={getClashLabel}
+        onSelect={setPickedDate}
+      />
+      <Row gap="xs" canWrap>
+        <Chip label={t('month.today')} icon={CalendarCheck} onPress={() => setPickedDate(null)} />
+        <Chip
+          label={t('month.goToDate')}
+          icon={CalendarDays}
+          onPress={() => setIsPickerOpen(true)}
+        />
+      </Row>
+      <DaySummary day={selectedDay} eventType={eventType} clashLabel={getClashLabel(selectedDay)} />
+      <ListRow
+        icon={CalendarSearch}
+        title={t('search.title')}
+        subtitle={t('search.subtitle')}
+        onPress={() => navigate('DateSearch', eventType ? { eventType } : undefined)}
+      />
+      <ObservanceList date={date} />
+      <Disclaimer />
+      <DatePicker
+        isOpen={isPickerOpen}
+        date={date}
+        minimumDate={ALMANAC_RANGE.startDate}
+        maximumDate={ALMANAC_RANGE.endDate}
+        onClose={() => setIsPickerOpen(false)}
+        onSelect={setPickedDate}
+      />
+    </Screen>
+  );
+}
