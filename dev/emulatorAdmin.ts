@@ -4,7 +4,7 @@ import { getUserCollection, getUserRef } from '../functions/src/documents';
 import type { UserDocument } from '../functions/src/documents';
 import { EMULATOR_HOST, EMULATOR_PORTS, EMULATOR_PROJECT_ID } from './emulatorConfig';
 
-export type LedgerSummary = { pointBalance: number; ledgerSum: number; entryCount: number };
+type LedgerSummary = { pointBalance: number; ledgerSum: number; entryCount: number };
 
 /** Initialises the default firebase-admin app against the emulators. Idempotent. */
 export function connectAdminToEmulators(): void {

@@ -4,17 +4,16 @@ import {
   useActiveAccount,
   useCollectionState,
   useDataController,
-  useSyncStatus,
 } from './useDataStores';
 
-export type Session = {
+type Session = {
   hasAcceptedWelcome: boolean;
   uid: string | null;
   /**
-   * ready: this device has pulled the user and the profiles at least once, so a missing self
-   * profile really is missing. It stays ready offline.
+   * Whether this device has pulled the user and the profiles at least once, so that a missing self
+   * profile really is missing. It stays true offline.
    */
-  accountStatus: 'loading' | 'ready' | 'failed';
+  isAccountLoaded: boolean;
 };
 
 export function useSession(): Session {
@@ -25,11 +24,5 @@ export function useSession(): Session {
   const uid = useActiveAccount()?.uid ?? null;
   const hasUser = useAccountState(({ user }) => user !== null);
   const hasProfiles = useCollectionState('profiles', ({ hasPulled }) => hasPulled);
-  const accountStatus = useSyncStatus(({ isSyncing, failureReason }) => {
-    if (hasUser && hasProfiles) {
-      return 'ready';
-    }
-    return failureReason && !isSyncing ? 'failed' : 'loading';
-  });
-  return { hasAcceptedWelcome, uid, accountStatus };
+  return { hasAcceptedWelcome, uid, isAccountLoaded: hasUser && hasProfiles };
 }

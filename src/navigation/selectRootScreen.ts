@@ -1,7 +1,7 @@
 type RootState = {
   hasAcceptedWelcome: boolean;
   uid: string | null;
-  accountStatus: 'loading' | 'ready' | 'failed';
+  isAccountLoaded: boolean;
   hasProfile: boolean;
 };
 
@@ -15,7 +15,7 @@ export function selectRootScreen(state: RootState): RootScreenName {
     return 'SignIn';
   }
   // Until the first pull completes, a missing profile may exist on another device.
-  if (state.accountStatus !== 'ready') {
+  if (!state.isAccountLoaded) {
     return 'AccountLoading';
   }
   return state.hasProfile ? 'Main' : 'ProfileSetup';

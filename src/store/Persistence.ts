@@ -3,7 +3,7 @@ import { persist, type PersistStorage, type StorageValue } from 'zustand/middlew
 import type { KeyValueStorage } from '../services/device';
 import { ChunkedStorage } from './ChunkedStorage';
 
-/** A change to a stored format needs a new version and a migrate option; see docs/offline.md. */
+/** A change to a stored format needs a new version and a migration; see docs/offline.md. */
 const STORAGE_VERSION = 1;
 
 type StoreDefinition<State> = {
@@ -15,7 +15,7 @@ type StoreDefinition<State> = {
   hasBackup?: boolean;
 };
 
-export type StorageStatus = {
+type StorageStatus = {
   /** A change exists only in memory, for example because the device is full. */
   hasWriteError: boolean;
   /** A stored value was unreadable, and its store restarted from the initial state. */

@@ -6,9 +6,9 @@ import {
   useAccountState,
   useActiveAccount,
   useDataController,
+  useOutboxState,
   useSyncStatus,
 } from '../../hooks/useDataStores';
-import { useSync } from '../../hooks/useSync';
 import { Notice } from '../molecules/Notice';
 
 /** Shows the most serious storage or sync problem, and nothing when there is none. */
@@ -17,7 +17,8 @@ export function SyncNotice(): ReactElement | null {
   const { persistence } = useDataController();
   const account = useActiveAccount();
   const { hasWriteError, hasReadError } = useStore(persistence.status);
-  const { pendingCount, refusedCount } = useSync();
+  const hasQueuedEntry = useOutboxState(({ entries }) => entries.length > 0);
+  const hasRefusedEntry = useOutboxState(({ entries }) => entries.some(entry => entry.isRefused));
   const claimRefusal = useAccountState(state => state.claimRefusal);
   const hasSyncFailed = useSyncStatus(({ failureReason }) => failureReason !== null);
   const retryLabel = t('common:actions.retry');
@@ -38,11 +39,11 @@ export function SyncNotice(): ReactElement | null {
     const action = { label: closeLabel, onPress: () => account?.local.dismissClaimRefusal() };
     return <Notice message={t(`sync.${claimRefusal}`)} action={action} />;
   }
-  if (refusedCount > 0) {
+  if (hasRefusedEntry) {
     const action = { label: retryLabel, onPress: () => account?.syncEngine.retryRefusedEntries() };
     return <Notice tone="error" message={t('sync.refused')} action={action} />;
   }
-  if (pendingCount > 0 && hasSyncFailed) {
+  if (hasQueuedEntry && hasSyncFailed) {
     return <Notice tone="neutral" icon={CloudOff} message={t('sync.pending')} />;
   }
   return null;

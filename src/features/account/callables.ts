@@ -8,7 +8,7 @@ export const REQUEST_LIFETIME_MS = 18_000;
 type EmptyObject = Record<string, never>;
 
 /** The request and response of each callable function. Instants are epoch ms. */
-export type Callables = {
+type Callables = {
   initializeAccount: {
     request: { language: string; ageConfirmed: true };
     response: { user: User; serverTime: number };

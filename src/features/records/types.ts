@@ -92,7 +92,7 @@ export type ReportUnlockData = {
   refreshCount: number;
 };
 
-export type RecordDataByCollection = {
+type RecordDataByCollection = {
   profiles: ProfileData;
   castings: CastingData;
   readings: ReadingData;

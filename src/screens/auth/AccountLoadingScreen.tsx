@@ -8,18 +8,17 @@ import { Stack } from '../../components/atoms/Stack';
 import { EmptyState } from '../../components/molecules/EmptyState';
 import { SCREEN_SCROLL_PROPS, ScreenFrame } from '../../components/organisms/ScreenFrame';
 import { SignOutButton } from '../../components/organisms/SignOutButton';
-import { useSyncStatus } from '../../hooks/useDataStores';
+import { useActiveAccount, useSyncStatus } from '../../hooks/useDataStores';
 import { useFailureMessage } from '../../hooks/useFailureMessage';
-import { useSync } from '../../hooks/useSync';
 import { useTheme } from '../../theme';
 
 /** Shown from sign-in until this device has pulled the account for the first time. */
 export function AccountLoadingScreen(): ReactElement {
   const { t } = useTranslation(['account', 'common']);
   const { colors } = useTheme();
-  const { isSyncing, syncNow } = useSync();
-  const failureReason = useSyncStatus(status => status.failureReason);
-  const failureMessage = useFailureMessage(isSyncing ? null : failureReason);
+  const syncEngine = useActiveAccount()?.syncEngine;
+  const failureReason = useSyncStatus(status => (status.isSyncing ? null : status.failureReason));
+  const failureMessage = useFailureMessage(failureReason);
 
   return (
     <ScreenFrame footer={failureMessage !== null && <SignOutButton />}>
@@ -36,7 +35,7 @@ export function AccountLoadingScreen(): ReactElement {
               icon={CloudOff}
               title={t('loading.failedTitle')}
               message={failureMessage}
-              action={{ label: t('common:actions.retry'), onPress: syncNow }}
+              action={{ label: t('common:actions.retry'), onPress: () => syncEngine?.syncNow() }}
             />
           )}
         </Stack>

@@ -1,6 +1,6 @@
 import { initializeApp, type FirebaseApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
-import { getFirestore, type Firestore } from 'firebase/firestore/lite';
+import { getFirestore, setLogLevel, type Firestore } from 'firebase/firestore/lite';
 import { getFunctions, type Functions } from 'firebase/functions';
 
 const FUNCTIONS_REGION = 'us-central1';
@@ -18,6 +18,8 @@ export function createFirebaseClients(
   persistence: Persistence,
   appName?: string,
 ): FirebaseClients {
+  // Firestore would log each failed request with its body, which can hold birth data.
+  setLogLevel('silent');
   const app = initializeApp(options, appName);
   return {
     app,
