@@ -2,9 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openTile, pressControl, renderSignedInApp, t } from '../support/renderApp';
 
 /** 100 ms before local midnight in UTC+8. The seeded profile scores 69 on this day and 36 on the next. */
-const LAST_MOMENT_MS = Date.parse('2027-01-07T23:59:59.900+08:00');
+const BEFORE_MIDNIGHT_MS = Date.parse('2027-01-07T23:59:59.900+08:00');
 
-/** Signs in with a stopped clock, which a test advances through clock.nowMs. */
+/** Signs in with a fixed clock, which a test advances through clock.nowMs. */
 function launchApp({ nowMs = Date.parse('2027-01-07T09:00:00+08:00'), ...seedOptions } = {}) {
   const clock = { nowMs, getNow: () => clock.nowMs, getUtcOffsetMin: () => 480 };
   return renderSignedInApp(seedOptions, { clock });
@@ -58,7 +58,7 @@ test.each([
 );
 
 test('Today moves to the new date at local midnight', async () => {
-  const { services } = await openSection('today', { nowMs: LAST_MOMENT_MS });
+  const { services } = await openSection('today', { nowMs: BEFORE_MIDNIGHT_MS });
   expect(screen.getByLabelText('Overall: 69 out of 100')).toBeOnTheScreen();
 
   services.clock.nowMs += 100;

@@ -34,7 +34,7 @@ export function CastingControls({
 }: Props): ReactElement {
   const { t } = useTranslation('iching');
   const { getRandom } = useServices();
-  const corrections = {
+  const correctionButtonProps = {
     virtual: { icon: RotateCcw, label: t('cast.restart'), onPress: onRestart },
     real: { icon: Undo2, label: t('cast.undo'), onPress: onUndo },
   };
@@ -46,7 +46,7 @@ export function CastingControls({
   };
   return (
     <Row gap="xs" align={method === 'real' && castingId === null ? 'flex-end' : 'center'}>
-      <IconButton {...corrections[method]} isDisabled={tossCount === 0} />
+      <IconButton {...correctionButtonProps[method]} isDisabled={tossCount === 0} />
       <Stack isFlexible>
         {castingId === null ? (
           tossControls[method]

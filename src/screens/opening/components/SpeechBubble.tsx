@@ -5,7 +5,7 @@ import { radius, spacing, useTheme } from '../../../theme';
 
 type Props = { text: string };
 
-/** The height of a two-line bubble. Reserving it keeps the layout still when the text changes. */
+/** The height of a two-line bubble. Reserving it prevents a layout shift when the text changes. */
 const RESERVED_HEIGHT = 68;
 
 export function SpeechBubble({ text }: Props): ReactElement {
