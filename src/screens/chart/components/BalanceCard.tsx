@@ -6,14 +6,10 @@ import { Card } from '../../../components/atoms/Card';
 import { ProgressBar } from '../../../components/atoms/ProgressBar';
 import { Row, Stack } from '../../../components/atoms/Stack';
 import { SectionTitle } from '../../../components/molecules/SectionTitle';
+import { ElementPills } from '../../../components/molecules/ElementPills';
 import { Term } from '../../../components/molecules/Term';
 import { STRONG_SHARE_LIMIT, WEAK_SHARE_LIMIT, type Chart } from '../../../features/chart';
-import {
-  getRoleElement,
-  getStemElement,
-  type Element,
-  type ElementRole,
-} from '../../../features/cycle';
+import { getRoleElement, getStemElement, type ElementRole } from '../../../features/cycle';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useTerms } from '../../../hooks/useTerms';
 
@@ -76,15 +72,5 @@ export function BalanceCard({ chart }: Props): ReactElement {
         )}
       </Stack>
     </Card>
-  );
-}
-
-function ElementPills({ elements }: { elements: Element[] }): ReactElement {
-  return (
-    <Row gap="xs" canWrap>
-      {elements.map(element => (
-        <Term key={element} id={`element.${element}`} appearance="pill" color={element} />
-      ))}
-    </Row>
   );
 }

@@ -2,17 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import Hand from 'lucide-react-native/icons/hand';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import Signature from 'lucide-react-native/icons/signature';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '../../../components/atoms/IconButton';
 import { ListRow } from '../../../components/molecules/ListRow';
+import { DeleteReadingButton } from '../../../components/organisms/DeleteReadingButton';
 import { parseReadingText } from '../../../features/readings';
 import type { Reading } from '../../../features/records';
-import { useConfirm } from '../../../hooks/useConfirm';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useRecordActions } from '../../../hooks/useRecordActions';
 import { useServices } from '../../../hooks/useServices';
 import { getLocalDate } from '../../../services/device';
 import { useReadingStatus } from '../hooks/useReadingStatus';
@@ -22,12 +19,10 @@ type Props = { reading: Reading };
 const ICONS = { palm: Hand, face: ScanFace, name: Signature };
 
 export function HistoryRow({ reading }: Props): ReactElement {
-  const { t } = useTranslation(['photo', 'common', 'account']);
+  const { t } = useTranslation(['photo', 'account']);
   const navigation = useNavigation();
   const { clock } = useServices();
   const { formatDate } = useFormatters();
-  const { deleteRecord } = useRecordActions('readings');
-  const requestConfirmation = useConfirm();
   const status = useReadingStatus(reading);
   const { id, kind, input, text, createdAt, syncState } = reading;
   const date = formatDate(getLocalDate(clock, createdAt), 'medium');
@@ -51,18 +46,6 @@ export function HistoryRow({ reading }: Props): ReactElement {
     navigation.navigate(kind === 'name' ? 'NameAnalysis' : 'PhotoReading', { readingId: id });
   }
 
-  async function deleteReading(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('history.deleteTitle'),
-      message: t('history.deleteMessage'),
-      confirmLabel: t('common:actions.delete'),
-      variant: 'danger',
-    });
-    if (isConfirmed) {
-      deleteRecord(id);
-    }
-  }
-
   const title = getTitle();
   return (
     <ListRow
@@ -71,13 +54,7 @@ export function HistoryRow({ reading }: Props): ReactElement {
       subtitle={getSubtitle()}
       isUserText={kind === 'name'}
       onPress={status === 'done' ? openReading : undefined}
-      actions={
-        <IconButton
-          icon={Trash}
-          label={t('history.deleteLabel', { title, date })}
-          onPress={deleteReading}
-        />
-      }
+      actions={<DeleteReadingButton reading={reading} title={title} />}
     />
   );
 }

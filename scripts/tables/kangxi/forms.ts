@@ -1,0 +1,30 @@
+import { Converter } from 'opencc-js';
+import { parseCodePoint, readUnihanField } from './unihan';
+
+/** Traditional name characters that OpenCC would replace with another word, such as 郁 with 鬱. */
+const UNCONVERTED_CHARACTERS = '郁采里斗征咸丑于樑幺';
+
+const convertToTraditional = Converter({ from: 'cn', to: 'tw' });
+const traditionalVariants = readUnihanField('Variants', 'kTraditionalVariant');
+const big5Codes = readUnihanField('OtherMappings', 'kBigFive');
+
+export function getDefaultForm(character: string): string {
+  return UNCONVERTED_CHARACTERS.includes(character) ? character : convertToTraditional(character);
+}
+
+/** Returns the traditional forms of character, default first: 发 gives 發 and 髮. */
+export function listForms(character: string): string[] {
+  // Unihan lists many simplified characters as their own variant, so Big5 decides that case.
+  const variants = (traditionalVariants.get(character) ?? [])
+    .map(parseCodePoint)
+    .filter(variant => variant !== character);
+  const ownForm = big5Codes.has(character) ? [character] : [];
+  return [
+    ...new Set([
+      getDefaultForm(character),
+      convertToTraditional(character),
+      ...ownForm,
+      ...variants,
+    ]),
+  ];
+}

@@ -1,0 +1,11 @@
+export { analyzeName } from './analyzeName';
+export { computeElementFit } from './elementFit';
+export type { ElementNeeds } from './elementFit';
+export { getNumberElement, getNumberRating } from './grids';
+export { listSurnameLengths, splitName, validateNameInput } from './nameInput';
+export { createNameReading, getReadingName, replaceCountedForm } from './nameReadings';
+export { getThreeTalents } from './talents';
+export { getTonePattern } from './tones';
+export type { Tone, TonePattern } from './tones';
+export { GRID_KEYS } from './types';
+export type { GridKey, Grids, Name, NameAnalysis, NameCharacter } from './types';
