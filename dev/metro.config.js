@@ -29,7 +29,6 @@ module.exports = mergeConfig(phoneConfig, {
   serializer: { getModulesRunBeforeMainModule: () => [] },
   transformer: { assetRegistryPath: 'react-native-web/dist/modules/AssetRegistry' },
   server: {
-    port: 8082,
     enhanceMiddleware: metroMiddleware => (request, response, next) => {
       const staticFile = STATIC_FILES.get(request.url);
       if (!staticFile) {
