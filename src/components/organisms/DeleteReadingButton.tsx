@@ -1,13 +1,11 @@
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Reading } from '../../features/records';
-import { useConfirm } from '../../hooks/useConfirm';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRecordActions } from '../../hooks/useRecordActions';
 import { useServices } from '../../hooks/useServices';
 import { getLocalDate } from '../../services/device';
-import { IconButton } from '../atoms/IconButton';
+import { DeleteButton } from '../molecules/DeleteButton';
 
 type Props = {
   reading: Reading;
@@ -16,30 +14,16 @@ type Props = {
 };
 
 export function DeleteReadingButton({ reading, title }: Props): ReactElement {
-  const { t } = useTranslation(['photo', 'common']);
+  const { t } = useTranslation('photo');
   const { clock } = useServices();
   const { formatDate } = useFormatters();
   const { deleteRecord } = useRecordActions('readings');
-  const requestConfirmation = useConfirm();
   const date = formatDate(getLocalDate(clock, reading.createdAt), 'medium');
-
-  async function deleteReading(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('history.deleteTitle'),
-      message: t('history.deleteMessage'),
-      confirmLabel: t('common:actions.delete'),
-      variant: 'danger',
-    });
-    if (isConfirmed) {
-      deleteRecord(reading.id);
-    }
-  }
-
   return (
-    <IconButton
-      icon={Trash}
+    <DeleteButton
       label={t('history.deleteLabel', { title, date })}
-      onPress={deleteReading}
+      confirmation={{ title: t('history.deleteTitle'), message: t('history.deleteMessage') }}
+      onDelete={() => deleteRecord(reading.id)}
     />
   );
 }

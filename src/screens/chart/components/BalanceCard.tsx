@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/atoms/AppText';
 import { Card } from '../../../components/atoms/Card';
 import { ProgressBar } from '../../../components/atoms/ProgressBar';
-import { Row, Stack } from '../../../components/atoms/Stack';
+import { Stack } from '../../../components/atoms/Stack';
 import { SectionTitle } from '../../../components/molecules/SectionTitle';
 import { ElementPills } from '../../../components/molecules/ElementPills';
 import { Term } from '../../../components/molecules/Term';
