@@ -34,7 +34,7 @@ function composeCycle(chart: Chart, luckCycle: LuckCycle, solarYears: number[]):
   };
 }
 
-function composeMonth(chart: Chart, fortune: MonthlyFortune, isActive: boolean): MonthPeriod {
+function composeMonth(chart: Chart, fortune: MonthlyFortune): MonthPeriod {
   const { monthIndex } = fortune.month;
   const topic = monthIndex < STEM_COUNT ? fortune.theme : REPRISE_KEYS[monthIndex - STEM_COUNT];
   const bestArea = findExtremes(AREAS, area => fortune.areaScores[area]).highest;
@@ -44,7 +44,7 @@ function composeMonth(chart: Chart, fortune: MonthlyFortune, isActive: boolean):
     bestArea: { titleKey: bestArea, score: fortune.areaScores[bestArea] },
     paragraphs: [
       { key: `annual.months.${topic}.text` },
-      { key: `annual.months.${topic}.${isActive ? 'active' : 'gentle'}` },
+      { key: `annual.months.${topic}.${getTone(fortune.total) === 'low' ? 'gentle' : 'active'}` },
     ],
     question: selectQuestion(chart, fortune.pillar),
     termIds: [`tenGod.${fortune.theme}`, getTermId('branch', fortune.pillar.branch)],
@@ -69,12 +69,8 @@ export function composeMonthSection(chart: Chart, fortunes: MonthlyFortune[]): R
     ['concept.monthly_pillar', 'concept.life_stages'],
     createTimingValues(fortunes, 'total'),
   );
-  // The intro advises patience in the lowest month, even when its score has the steady tone.
-  const { lowest } = findExtremes(fortunes, fortune => fortune.total);
   return {
     ...createSection('months', [intro]),
-    periods: fortunes.map(fortune =>
-      composeMonth(chart, fortune, fortune !== lowest && getTone(fortune.total) !== 'low'),
-    ),
+    periods: fortunes.map(fortune => composeMonth(chart, fortune)),
   };
 }

@@ -7,6 +7,7 @@ import { Row } from '../../../components/atoms/Stack';
 import type { ReportPeriod } from '../../../features/reports';
 import { useParagraphFormatter } from '../useParagraphFormatter';
 import { InsetPanel } from './InsetPanel';
+import { ParagraphList } from './ParagraphList';
 import { CycleHeader, MonthHeader } from './PeriodHeaders';
 import { TermRow } from './TermRow';
 
@@ -42,11 +43,7 @@ export function PeriodCard({ period, today }: Props): ReactElement {
               })}
         </AppText>
       </Row>
-      {period.paragraphs.map(paragraph => (
-        <AppText key={paragraph.key} selectable>
-          {formatParagraph(paragraph)}
-        </AppText>
-      ))}
+      <ParagraphList paragraphs={period.paragraphs} />
       <InsetPanel>
         <AppText variant="bodySmall" color="onSurfaceVariant">
           {formatParagraph(period.question)}

@@ -5,15 +5,14 @@ import { Card } from '../../../components/atoms/Card';
 import { Row, Stack } from '../../../components/atoms/Stack';
 import { ScoreBadge } from '../../../components/molecules/ScoreBadge';
 import type { ReportSection } from '../../../features/reports';
-import { useParagraphFormatter } from '../useParagraphFormatter';
 import { InsetPanel } from './InsetPanel';
+import { ParagraphList } from './ParagraphList';
 import { TermRow } from './TermRow';
 
 type Props = { section: ReportSection; chapterNumber: number };
 
 export function SectionCard({ section, chapterNumber }: Props): ReactElement {
   const { t } = useTranslation('reports');
-  const formatParagraph = useParagraphFormatter();
   return (
     <Card>
       <Row>
@@ -27,11 +26,7 @@ export function SectionCard({ section, chapterNumber }: Props): ReactElement {
         </Stack>
         {section.score !== undefined && <ScoreBadge score={section.score} />}
       </Row>
-      {section.paragraphs.map(paragraph => (
-        <AppText key={paragraph.key} selectable>
-          {formatParagraph(paragraph)}
-        </AppText>
-      ))}
+      <ParagraphList paragraphs={section.paragraphs} />
       <InsetPanel>
         <AppText variant="captionStrong" color="onSurfaceVariant">
           {t('reader.features')}
