@@ -14,7 +14,7 @@ export { getLuckyItems } from './luckyItems';
 export { listPillarDetails } from './pillarDetails';
 export type { PillarDetail } from './pillarDetails';
 export { findPillarRelations } from './pillarRelations';
-export type { PillarRelation, RelationKind } from './pillarRelations';
+export type { PillarRelation } from './pillarRelations';
 export type { SymbolicStar } from './starTables';
 export { findSymbolicStars } from './symbolicStars';
 export { analyzeTransit } from './transits';
@@ -27,5 +27,4 @@ export type {
   LuckCycle,
   LuckyColour,
   PillarPosition,
-  Strength,
 } from './types';

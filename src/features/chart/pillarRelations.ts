@@ -1,6 +1,6 @@
 import { getBranchRelations, isStemCombination, type BranchRelation, type Pillar } from '../cycle';
 
-export type RelationKind = BranchRelation | 'stem_combination';
+type RelationKind = BranchRelation | 'stem_combination';
 
 /** A relation between two pillars of a list; firstIndex is less than secondIndex. */
 export type PillarRelation = { kind: RelationKind; firstIndex: number; secondIndex: number };

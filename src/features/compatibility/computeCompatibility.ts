@@ -25,7 +25,7 @@ type DayMasterReason = {
   tone: ReasonTone;
 };
 
-export type BranchReason = { relation: BranchRelation | null; tone: ReasonTone };
+type BranchReason = { relation: BranchRelation | null; tone: ReasonTone };
 
 /** elements are the other person's favourable ones that the chart at sourceIndex supplies. */
 type SupplyReason = { sourceIndex: PersonIndex; elements: Element[]; tone: ReasonTone };

@@ -1,2 +1,2 @@
 export { computeCompatibility } from './computeCompatibility';
-export type { BranchReason, Compatibility, ReasonTone } from './computeCompatibility';
+export type { Compatibility, ReasonTone } from './computeCompatibility';

@@ -33,5 +33,5 @@ export {
   STEM_COUNT,
   STEM_GLYPHS,
 } from './stemsAndBranches';
-export { getTenGod, TEN_GODS } from './tenGods';
+export { getTenGod } from './tenGods';
 export type { TenGod } from './tenGods';

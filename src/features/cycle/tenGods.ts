@@ -1,7 +1,7 @@
 import { STEM_COUNT } from './stemsAndBranches';
 
 /** Two per element role, in the order of ELEMENT_ROLES: same polarity, then opposite polarity. */
-export const TEN_GODS = [
+const TEN_GODS = [
   'friend',
   'rob_wealth',
   'eating_god',

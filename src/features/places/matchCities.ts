@@ -20,12 +20,12 @@ export function findAreas(key: string, match: 'exact' | 'prefix'): Set<number> {
   return areaIndexes;
 }
 
-export function isInAreas(cityIndex: number, areaIndexes: Set<number>): boolean {
+/** Returns a predicate that is true for the cities of the given countries and regions. */
+export function createAreaFilter(areaIndexes: Set<number>): (cityIndex: number) => boolean {
   const { countryIndexes, regionIndexes } = loadCityTable();
-  return (
+  return cityIndex =>
     areaIndexes.has(countryIndexes.charCodeAt(cityIndex)) ||
-    areaIndexes.has(regionIndexes.charCodeAt(cityIndex))
-  );
+    areaIndexes.has(regionIndexes.charCodeAt(cityIndex));
 }
 
 /** Inserts match into matches, which stays sorted by score, bounded, and unique by city. */
@@ -52,6 +52,7 @@ export function matchCities(key: string, areaIndexes?: Set<number>): CityMatch[]
     return matches;
   }
   const { cityNameIndexes } = loadCityTable();
+  const isInAreas = areaIndexes && createAreaFilter(areaIndexes);
   // Metro turns each use of an import into a require call, which is too slow for this loop.
   const blockSize = PACKED_BLOCK_SIZE;
   let scoreThreshold = 0;
@@ -73,7 +74,7 @@ export function matchCities(key: string, areaIndexes?: Set<number>): CityMatch[]
         continue;
       }
       const cityIndex = targets.charCodeAt(nameIndex);
-      if (!areaIndexes || isInAreas(cityIndex, areaIndexes)) {
+      if (!isInAreas || isInAreas(cityIndex)) {
         insertMatch(matches, { cityIndex, score, index, nameIndex });
         scoreThreshold = matches[MAX_RESULT_COUNT - 1]?.score ?? 0;
       }

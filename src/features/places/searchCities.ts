@@ -1,8 +1,8 @@
 import { foldText } from '../text';
 import { readChineseName, readCity, type City } from './cityTable';
 import {
+  createAreaFilter,
   findAreas,
-  isInAreas,
   listLargestCities,
   matchCities,
   MAX_RESULT_COUNT,
@@ -110,7 +110,7 @@ function readAreaCities(matches: CityMatch[], query: string): City[] {
     return [];
   }
   const areaIndexes = findAreas(key, 'exact');
-  if (matches.some(match => isInAreas(match.cityIndex, areaIndexes))) {
+  if (matches.map(match => match.cityIndex).some(createAreaFilter(areaIndexes))) {
     return [];
   }
   return listLargestCities(areaIndexes)

@@ -74,15 +74,15 @@ function ProfileChart({ profile }: { profile: Profile }): ReactElement {
       <PillarGrid pillars={chart.pillars} />
       <UnknownTimeNotice profile={profile} />
       <BoundaryNotices birth={birth} />
+      <PortraitCard dayMaster={chart.dayMaster} />
       <ElementsCard chart={chart} />
+      <BalanceCard chart={chart} />
       <Button
         variant="gold"
         icon={ScrollText}
         label={isMember ? t('report.member') : t('report.priced', { points: REPORT_PRICE_POINTS })}
         onPress={() => navigation.navigate('Reports', { profileId })}
       />
-      <PortraitCard dayMaster={chart.dayMaster} />
-      <BalanceCard chart={chart} />
       <ListRow
         icon={Layers}
         title={t('detail.title')}
