@@ -53,6 +53,7 @@
   <body>
     <div id="splash">Building the preview…</div>
     <div id="root"></div>
-    <script src="/dev/browser.bundle?platform=web&dev=true" defer></script>
+    <!-- The web build of zustand uses import.meta, which only a module script can parse. -->
+    <script type="module" src="/dev/browser.bundle?platform=web&dev=true"></script>
   </body>
 </html>
