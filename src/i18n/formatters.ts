@@ -20,7 +20,9 @@ const DATE_FORMATS = {
   shortWeekdayDayMonth: { weekday: 'short', day: 'numeric', month: 'short' },
   dayMonth: { day: 'numeric', month: 'short' },
   monthYear: { month: 'long', year: 'numeric' },
+  shortMonthYear: { month: 'short', year: 'numeric' },
   month: { month: 'short' },
+  longWeekday: { weekday: 'long' },
   weekday: { weekday: 'short' },
   narrowWeekday: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
