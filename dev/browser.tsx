@@ -22,6 +22,8 @@ import { connectToEmulators, EMULATOR_FIREBASE_OPTIONS } from './emulatorClients
 
 const compass = new FakeCompass();
 const camera = new FakeCamera();
+/** The fragment #no-vendors previews Points as the release entry point configures it. */
+const hasVendors = location.hash !== '#no-vendors';
 
 const services: AppServices = {
   ...createSystemServices(),
@@ -31,8 +33,8 @@ const services: AppServices = {
   compass,
   camera,
   photoLibrary: browserPhotoLibrary,
-  billingStore: new FakeStore(),
-  ads: new FakeAds(),
+  billingStore: hasVendors ? new FakeStore() : null,
+  ads: hasVendors ? new FakeAds() : null,
   triggerHaptic: () => {},
   copyText: text => navigator.clipboard.writeText(text),
   hideSplash: () => document.getElementById('splash')?.remove(),

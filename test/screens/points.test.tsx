@@ -81,6 +81,19 @@ describe('earning', () => {
 });
 
 describe('the shop', () => {
+  test.each(['cancelled', 'failed'])(
+    'a %s purchase is reported and adds no points',
+    async status => {
+      const { services } = await openPoints();
+      services.billingStore.purchaseStatus = status;
+
+      await pressControl(BUY_PACK_LABEL);
+
+      await screen.findByText(t(`points:purchase.${status}`));
+      expect(screen.getByTestId('point-balance')).toHaveTextContent('50');
+    },
+  );
+
   test('a pending purchase that the store approves is granted at the next launch', async () => {
     const { services } = await openPoints();
     const { billingStore } = services;

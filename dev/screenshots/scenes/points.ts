@@ -1,4 +1,5 @@
 import { AWARD_POINTS, DAILY_AD_LIMIT } from '../../../src/features/points';
+import { PREVIEW_URL } from '../../preview/chromium';
 import type { Scene } from '../types';
 
 export const scene: Scene = async (app, captureScreen) => {
@@ -22,4 +23,11 @@ export const scene: Scene = async (app, captureScreen) => {
   await app.pressControl(app.t('points:checkIn.action', { points: AWARD_POINTS.checkin }));
   await app.getText(app.t('points:titleWithShop')).scrollIntoViewIfNeeded();
   await captureScreen('member-offline');
+
+  await app.page.context().setOffline(false);
+  await app.page.goto(`${PREVIEW_URL}#no-vendors`);
+  await app.page.reload();
+  await app.openTile('points');
+  await app.getText(app.t('points:ledger.reasons.profile')).waitFor();
+  await captureScreen('no-vendors');
 };

@@ -47,7 +47,7 @@ export function SignInScreen({ onChangeMode, ...input }: Props): ReactElement {
       ) : (
         <AppText color="onSurfaceVariant">{t(`${mode}.description`)}</AppText>
       )}
-      <CredentialFields form={form} />
+      <CredentialFields form={form} onForgotPassword={() => onChangeMode('reset')} />
       {form.errorMessage !== null && <Notice tone="error" message={form.errorMessage} />}
       {form.isResetSent && <ResultNotice isSuccess message={t('reset.sent')} />}
       <Stack gap="xxs">
@@ -69,12 +69,7 @@ export function SignInScreen({ onChangeMode, ...input }: Props): ReactElement {
           onPress={() => form.submitProvider(name)}
         />
       ))}
-      {mode === 'signIn' && (
-        <Stack gap="none">
-          {renderModeLink(t('signIn.forgotPassword'), 'reset')}
-          {renderModeLink(t('signIn.addReferralCode'), 'register')}
-        </Stack>
-      )}
+      {mode === 'signIn' && renderModeLink(t('signIn.addReferralCode'), 'register')}
     </Screen>
   );
 }

@@ -30,7 +30,7 @@ export function WelcomeScreen(): ReactElement {
   }
 
   const footer = (
-    <Stack gap="xs">
+    <Stack>
       <Checkbox
         label={t('welcome.ageConfirmation')}
         isChecked={isAgeConfirmed}

@@ -3,19 +3,21 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
+import { Button } from '../../../components/atoms/Button';
 import { Card } from '../../../components/atoms/Card';
 import { Icon } from '../../../components/atoms/Icon';
 import { Touchable } from '../../../components/atoms/Touchable';
 import { ReferralCodeField } from '../../../components/molecules/ReferralCodeField';
 import { TextField } from '../../../components/molecules/TextField';
 import { CREDENTIAL_LIMITS } from '../../../features/credentials';
+import { sizes, spacing } from '../../../theme';
 import type { SignInForm } from '../useSignInForm';
 
-type Props = { form: SignInForm };
+type Props = { form: SignInForm; onForgotPassword: () => void };
 
 const { maxEmailLength, minPasswordLength, maxPasswordLength } = CREDENTIAL_LIMITS;
 
-export function CredentialFields({ form }: Props): ReactElement {
+export function CredentialFields({ form, onForgotPassword }: Props): ReactElement {
   const { t } = useTranslation('account');
   const passwordRef = useRef<TextInput>(null);
   const referralCodeRef = useRef<TextInput>(null);
@@ -74,6 +76,16 @@ export function CredentialFields({ form }: Props): ReactElement {
           }
         />
       )}
+      {mode === 'signIn' && (
+        <Button
+          variant="text"
+          size="medium"
+          label={t('signIn.forgotPassword')}
+          isDisabled={form.pendingMethod !== null}
+          onPress={onForgotPassword}
+          style={styles.forgotPassword}
+        />
+      )}
       {isRegistering && (
         <ReferralCodeField
           ref={referralCodeRef}
@@ -88,4 +100,7 @@ export function CredentialFields({ form }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ visibilityToggle: { alignItems: 'center' } });
+const styles = StyleSheet.create({
+  visibilityToggle: { width: sizes.input, alignItems: 'center' },
+  forgotPassword: { alignSelf: 'flex-end', margin: -spacing.sm },
+});

@@ -49,7 +49,7 @@ export function CycleWheel({ size }: Props): ReactElement {
                 fontFamily={fontFamilies.glyph}
                 fontSize={fontSize}
                 fill={colors.secondary}
-                fillOpacity={index === 0 ? 1 : 0.5}
+                fillOpacity={index === 0 ? 1 : 0.6}
               >
                 {glyph}
               </Text>
