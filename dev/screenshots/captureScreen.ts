@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { findTextFaults } from './findTextFaults';
 
 const LAYOUT_DELAY_MS = 400;
 const MAX_HEIGHT = 2600;
@@ -20,6 +21,7 @@ function measureOverflow(page: Page): Promise<number> {
 /**
  * Writes `<pathPrefix>-<width>-<scheme>.png` for both viewports and schemes, and
  * `<pathPrefix>-320-full.png`, whose viewport is tall enough to show the scrolling content.
+ * Prints a warning for each text that does not fit the small viewport.
  */
 export async function captureScreen(
   page: Page,
@@ -46,5 +48,8 @@ export async function captureScreen(
   const height = Math.min(MAX_HEIGHT, SMALL_VIEWPORT.height + (await measureOverflow(page)));
   await page.setViewportSize({ ...SMALL_VIEWPORT, height });
   await writeImage('320-full');
+  for (const fault of new Set(await findTextFaults(page))) {
+    console.warn(`${pathPrefix}: ${fault}`);
+  }
   await page.setViewportSize(LARGE_VIEWPORT);
 }
