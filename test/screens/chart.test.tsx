@@ -55,7 +55,9 @@ test('the derivation of a Sydney summer birth notes daylight saving and the hemi
 
 test('a notice shows the hour that clock time gives, and switches to it', async () => {
   await openChart({ self: KUALA_LUMPUR_PROFILE });
-  expect(await screen.findByText(/Hour pillar: 戊辰 instead of 丁卯/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/Hour pillar: 戊\u2060辰 instead of 丁\u2060卯/),
+  ).toBeOnTheScreen();
   expect(screen.getByLabelText('Hour pillar, Rabbit')).toBeOnTheScreen();
 
   await pressText(t('chart:notices.clock.action'));
@@ -67,7 +69,7 @@ test('an unknown time on the date of Lichun shows three pillars and the other po
   await openChart({ self: UNKNOWN_TIME_PROFILE });
 
   expect(await screen.findByText(t('chart:approximate'))).toBeOnTheScreen();
-  expect(screen.getByText(/Year pillar: 戊辰 instead of 丁卯/)).toBeOnTheScreen();
+  expect(screen.getByText(/Year pillar: 戊\u2060辰 instead of 丁\u2060卯/)).toBeOnTheScreen();
   expect(screen.queryByLabelText(/^Hour pillar/)).toBeNull();
 });
 

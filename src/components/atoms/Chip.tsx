@@ -40,11 +40,17 @@ export function Chip({
       onPress={() => onPress()}
       style={[
         styles.chip,
+        isUserText && styles.userTextChip,
         { backgroundColor: isSelected ? colors.inverseSurface : colors.surfaceContainer },
       ]}
     >
       {icon && <Icon icon={icon} color={foreground} size="smallIcon" />}
-      <AppText variant="label" color={foreground} isUserText={isUserText}>
+      <AppText
+        variant="label"
+        color={foreground}
+        isUserText={isUserText}
+        numberOfLines={isUserText ? 1 : undefined}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -62,4 +68,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
   },
+  userTextChip: { maxWidth: 180 },
 });

@@ -51,21 +51,23 @@ export function ListRow({
     </Row>
   );
   return (
-    <Card padding="none" gap="xs" style={styles.card}>
-      {onPress ? (
-        <Touchable onPress={() => onPress()} style={styles.content}>
-          {content}
-        </Touchable>
-      ) : (
-        <View style={styles.content}>{content}</View>
-      )}
-      {actions}
+    <Card padding="none">
+      <Row gap="xs" style={styles.row}>
+        {onPress ? (
+          <Touchable onPress={() => onPress()} style={styles.content}>
+            {content}
+          </Touchable>
+        ) : (
+          <View style={styles.content}>{content}</View>
+        )}
+        {actions}
+      </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
+  row: { paddingRight: spacing.sm },
   content: {
     flex: 1,
     minHeight: 56,

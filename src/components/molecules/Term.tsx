@@ -13,10 +13,18 @@ type Props = {
   appearance?: 'plain' | 'pill';
   variant?: TextVariant;
   color?: ColorRole;
+  /** The side that the glyph and name keep to when they wrap. */
+  align?: 'left' | 'right';
 };
 
 /** A traditional term as its glyph and translated name. A tap opens its glossary entry. */
-export function Term({ id, appearance = 'plain', variant = 'label', color }: Props): ReactElement {
+export function Term({
+  id,
+  appearance = 'plain',
+  variant = 'label',
+  color,
+  align,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { getTermName, getDistinctGlyph, openTerm } = useTerms();
@@ -28,6 +36,7 @@ export function Term({ id, appearance = 'plain', variant = 'label', color }: Pro
       onPress={() => openTerm(id)}
       style={[
         styles.term,
+        align === 'right' && styles.rightAligned,
         appearance === 'pill' && [styles.pill, { backgroundColor: colors.surfaceContainer }],
       ]}
     >
@@ -39,7 +48,7 @@ export function Term({ id, appearance = 'plain', variant = 'label', color }: Pro
           {glyph}
         </Glyph>
       )}
-      <AppText variant={variant} color={color}>
+      <AppText variant={variant} color={color} align={align}>
         {getTermName(id)}
       </AppText>
     </Touchable>
@@ -58,5 +67,6 @@ const styles = StyleSheet.create({
     minWidth: sizes.touchTarget,
     maxWidth: '100%',
   },
-  pill: { borderRadius: radius.row, paddingHorizontal: spacing.sm },
+  rightAligned: { justifyContent: 'flex-end' },
+  pill: { justifyContent: 'center', borderRadius: radius.row, paddingHorizontal: spacing.sm },
 });

@@ -8,7 +8,7 @@ import {
   type BoundaryNotice,
   type PillarChange,
 } from '../../../features/chart';
-import { formatPillar } from '../../../features/cycle';
+import { formatPillar, type Pillar } from '../../../features/cycle';
 import { getTermId } from '../../../features/glossary';
 import { usePreferences } from '../../../hooks/usePreferences';
 import { useTerms } from '../../../hooks/useTerms';
@@ -16,6 +16,12 @@ import { useTerms } from '../../../hooks/useTerms';
 type Props = { birth: BirthInput };
 
 type NoticeContent = { message: string; action?: { label: string; onPress: () => void } };
+
+const WORD_JOINER = '\u2060';
+
+function formatUnbreakablePillar(pillar: Pillar): string {
+  return [...formatPillar(pillar)].join(WORD_JOINER);
+}
 
 /** Explains each way in which another source could arrive at different pillars. */
 export function BoundaryNotices({ birth }: Props): ReactElement {
@@ -68,8 +74,8 @@ export function BoundaryNotices({ birth }: Props): ReactElement {
   function describeChange({ position, current, alternative }: PillarChange): string {
     return t('change', {
       pillar: getTermName(`concept.${position}_pillar`),
-      current: formatPillar(current),
-      alternative: formatPillar(alternative),
+      current: formatUnbreakablePillar(current),
+      alternative: formatUnbreakablePillar(alternative),
     });
   }
 

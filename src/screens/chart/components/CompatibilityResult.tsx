@@ -11,6 +11,7 @@ import { getBranchElement, getStemElement } from '../../../features/cycle';
 import { getTermId } from '../../../features/glossary';
 import type { Profile } from '../../../features/records';
 import { useChart } from '../../../hooks/useChart';
+import { useIsCompact } from '../../../hooks/useIsCompact';
 import { useTerms } from '../../../hooks/useTerms';
 import { ReasonCard } from './ReasonCard';
 
@@ -20,6 +21,7 @@ export function CompatibilityResult({ first, second }: Props): ReactElement {
   const { t } = useTranslation('chart', { keyPrefix: 'compatibility' });
   const { t: translateCommon } = useTranslation();
   const { getTermName } = useTerms();
+  const isCompact = useIsCompact();
   const charts = [useChart(first), useChart(second)] as const;
   const compatibility = computeCompatibility(...charts);
   const { verdict, dayMaster } = compatibility;
@@ -56,7 +58,7 @@ export function CompatibilityResult({ first, second }: Props): ReactElement {
           <AppText variant="label" color="secondary" isUserText>
             {t('pair', { first: first.name, second: second.name })}
           </AppText>
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant={isCompact ? 'compactTitle' : 'title'}>
             {t(`verdicts.${verdict}.title`)}
           </AppText>
           <AppText color="onSurfaceVariant">{t(`verdicts.${verdict}.text`)}</AppText>

@@ -1,21 +1,30 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Row } from '../../../components/atoms/Stack';
+import { Row, Stack } from '../../../components/atoms/Stack';
 import { Term } from '../../../components/molecules/Term';
 import type { TermId } from '../../../features/glossary';
 import type { ColorRole } from '../../../theme';
 
-type Props = { termId: TermId; color?: ColorRole; children?: ReactNode };
+type Props = { termId: TermId; color?: ColorRole; valueTermId?: TermId; children?: ReactNode };
 
-/** A term on the left and its value on the right, or below it when they do not fit one line. */
-export function DetailRow({ termId, color = 'onSurfaceVariant', children }: Props): ReactElement {
+/** A term on the left, and valueTermId or children on the right. */
+export function DetailRow({
+  termId,
+  color = 'onSurfaceVariant',
+  valueTermId,
+  children,
+}: Props): ReactElement {
   return (
-    <Row justify="space-between" gap="xs" canWrap style={styles.row}>
-      <Term id={termId} variant="bodySmall" color={color} />
-      {children}
+    <Row gap="xs">
+      <Stack align="flex-start" isFlexible>
+        <Term id={termId} variant="bodySmall" color={color} />
+      </Stack>
+      <Stack align="flex-end" style={styles.value}>
+        {valueTermId ? <Term id={valueTermId} align="right" /> : children}
+      </Stack>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ row: { rowGap: 0 } });
+const styles = StyleSheet.create({ value: { maxWidth: '55%' } });

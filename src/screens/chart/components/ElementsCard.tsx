@@ -9,7 +9,7 @@ import { Card } from '../../../components/atoms/Card';
 import { Glyph } from '../../../components/atoms/Glyph';
 import { Row } from '../../../components/atoms/Stack';
 import { Touchable } from '../../../components/atoms/Touchable';
-import { SectionTitle } from '../../../components/molecules/SectionTitle';
+import { Term } from '../../../components/molecules/Term';
 import type { Chart } from '../../../features/chart';
 import { ELEMENTS } from '../../../features/cycle';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -32,14 +32,12 @@ export function ElementsCard({ chart }: Props): ReactElement {
 
   return (
     <Card gap="none" style={styles.card}>
-      <SectionTitle
-        title={getTermName('concept.five_elements')}
-        trailing={
-          <Touchable onPress={() => openTerm('concept.strength')}>
-            <Badge label={t(`strength.${chart.strength}.label`)} />
-          </Touchable>
-        }
-      />
+      <Row justify="space-between" gap="none" canWrap>
+        <Term id="concept.five_elements" variant="heading" />
+        <Touchable onPress={() => openTerm('concept.strength')}>
+          <Badge label={t(`strength.${chart.strength}.label`)} />
+        </Touchable>
+      </Row>
       <View
         aria-hidden
         onLayout={event => setPlotWidth(event.nativeEvent.layout.width)}
@@ -47,7 +45,7 @@ export function ElementsCard({ chart }: Props): ReactElement {
       >
         {plotWidth > 0 && <ElementBars shares={chart.elementShares} width={plotWidth} />}
       </View>
-      <Row gap="none" align="flex-start">
+      <Row gap="none" align="flex-start" style={styles.legend}>
         {ELEMENTS.map(element => {
           const termId = `element.${element}` as const;
           const glyph = getDistinctGlyph(termId);
@@ -98,31 +96,34 @@ function ElementBars({
   }));
 
   return (
-    <BarChart
-      data={bars}
-      maxValue={Math.max(...bars.map(bar => bar.value)) / TALLEST_BAR_RATIO}
-      width={width}
-      height={PLOT_HEIGHT}
-      barWidth={BAR_WIDTH}
-      barBorderRadius={radius.small}
-      minHeight={2}
-      spacing={barSpacing}
-      initialSpacing={barSpacing / 2}
-      endSpacing={0}
-      xAxisThickness={0}
-      xAxisLabelsHeight={0}
-      yAxisThickness={0}
-      yAxisLabelWidth={0}
-      hideYAxisText
-      hideRules
-      disablePress
-      disableScroll
-    />
+    <View style={{ marginLeft: barSpacing / 2 }}>
+      <BarChart
+        data={bars}
+        maxValue={Math.max(...bars.map(bar => bar.value)) / TALLEST_BAR_RATIO}
+        width={width}
+        height={PLOT_HEIGHT}
+        barWidth={BAR_WIDTH}
+        barBorderRadius={radius.small}
+        minHeight={2}
+        spacing={barSpacing}
+        initialSpacing={0}
+        endSpacing={0}
+        xAxisThickness={0}
+        xAxisLabelsHeight={0}
+        yAxisThickness={0}
+        yAxisLabelWidth={0}
+        hideYAxisText
+        hideRules
+        disablePress
+        disableScroll
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.sm },
-  plot: { height: PLOT_HEIGHT + spacing.md, overflow: 'hidden' },
+  plot: { height: PLOT_HEIGHT + spacing.md, marginHorizontal: -spacing.xs, overflow: 'hidden' },
+  legend: { marginHorizontal: -spacing.xs },
   legendItem: { flex: 1, alignItems: 'center', justifyContent: 'flex-start' },
 });

@@ -30,7 +30,7 @@ export function LuckyItemsCard({ chart }: Props): ReactElement {
         </AppText>
       </ItemGroup>
       <ItemGroup label={t('lucky.colours')}>
-        <Row canWrap>
+        <Row gap="xs" canWrap>
           {chart.luckyColours.map(colour => (
             <Row key={colour} gap="xxs">
               <Swatch color={colour} />

@@ -32,12 +32,18 @@ export function PeriodPicker({ title, options, value, onChange }: Props): ReactE
   const { t } = useTranslation('chart');
   const { colors } = useTheme();
   const scrollRef = useRef<ScrollView>(null);
+  const tileOffsetsRef = useRef<Record<number, number>>({});
 
-  function revealIfSelected(option: PeriodOption, { nativeEvent }: LayoutChangeEvent): void {
-    if (option.value === value) {
-      const x = Math.max(0, nativeEvent.layout.x - SCREEN_GUTTER - MIN_TILE_WIDTH);
-      scrollRef.current?.scrollTo({ x, animated: false });
-    }
+  // A scroll offset is clamped to the current layout, so each layout event repeats the scroll.
+  function scrollToSelectedTile(): void {
+    const tileOffset = tileOffsetsRef.current[value] ?? 0;
+    const x = Math.max(0, tileOffset - SCREEN_GUTTER - MIN_TILE_WIDTH);
+    scrollRef.current?.scrollTo({ x, animated: false });
+  }
+
+  function recordTileOffset(option: PeriodOption, { nativeEvent }: LayoutChangeEvent): void {
+    tileOffsetsRef.current[option.value] = nativeEvent.layout.x;
+    scrollToSelectedTile();
   }
 
   return (
@@ -46,6 +52,8 @@ export function PeriodPicker({ title, options, value, onChange }: Props): ReactE
       <ScrollView
         ref={scrollRef}
         horizontal
+        onLayout={scrollToSelectedTile}
+        onContentSizeChange={scrollToSelectedTile}
         role="radiogroup"
         aria-label={title}
         showsHorizontalScrollIndicator={false}
@@ -58,7 +66,7 @@ export function PeriodPicker({ title, options, value, onChange }: Props): ReactE
             role="radio"
             aria-checked={option.value === value}
             onPress={() => onChange(option.value)}
-            onLayout={event => revealIfSelected(option, event)}
+            onLayout={event => recordTileOffset(option, event)}
             style={[
               styles.tile,
               {

@@ -18,7 +18,7 @@ type Props = {
   children: ReactNode;
 };
 
-export const CELL_PADDING = 2;
+export const CELL_PADDING = 4;
 
 /** One cell of the pillar grid. A tap opens the glossary entry of termId. */
 export function PillarCell({

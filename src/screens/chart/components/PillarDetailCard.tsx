@@ -33,9 +33,11 @@ export function PillarDetailCard({ detail }: Props): ReactElement {
         <Term id={`concept.${detail.position}_pillar`} variant="heading" />
         <PillarGlyphs pillar={pillar} size="medium" />
       </Row>
-      <DetailRow termId={getTermId('stem', pillar.stem)} color={getStemElement(pillar.stem)}>
-        <Term id={getTenGodTermId(pillar)} />
-      </DetailRow>
+      <DetailRow
+        termId={getTermId('stem', pillar.stem)}
+        color={getStemElement(pillar.stem)}
+        valueTermId={getTenGodTermId(pillar)}
+      />
       <DetailRow
         termId={getTermId('branch', pillar.branch)}
         color={getBranchElement(pillar.branch)}
@@ -45,13 +47,16 @@ export function PillarDetailCard({ detail }: Props): ReactElement {
       <View style={[styles.hiddenStems, { backgroundColor: colors.surfaceContainer }]}>
         <DetailRow termId="concept.hidden_stem" />
         {pillar.hiddenStems.map((stem, rank) => (
-          <DetailRow key={stem} termId={getTermId('stem', stem)} color={getStemElement(stem)}>
-            <Term id={`tenGod.${detail.hiddenTenGods[rank]}`} />
-          </DetailRow>
+          <DetailRow
+            key={stem}
+            termId={getTermId('stem', stem)}
+            color={getStemElement(stem)}
+            valueTermId={`tenGod.${detail.hiddenTenGods[rank]}`}
+          />
         ))}
       </View>
       <DetailRow termId="concept.na_yin">
-        <Row gap="xxs" justify="flex-end" canWrap isFlexible>
+        <Row gap="xxs" justify="flex-end" canWrap style={styles.naYin}>
           {!naYinName.includes(convertGlyphs(naYin.glyphs)) && (
             <Glyph size="small" color="secondary">
               {naYin.glyphs}
@@ -62,9 +67,10 @@ export function PillarDetailCard({ detail }: Props): ReactElement {
           </AppText>
         </Row>
       </DetailRow>
-      <DetailRow termId="concept.life_stages">
-        <Term id={getTermId('lifeStage', detail.lifeStageIndex)} />
-      </DetailRow>
+      <DetailRow
+        termId="concept.life_stages"
+        valueTermId={getTermId('lifeStage', detail.lifeStageIndex)}
+      />
       <DetailRow termId="concept.void">
         <Row gap="xxs">
           {detail.voidBranches.map(branch => (
@@ -78,6 +84,7 @@ export function PillarDetailCard({ detail }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  naYin: { maxWidth: '100%', rowGap: 0 },
   hiddenStems: {
     marginHorizontal: -spacing.xs,
     marginVertical: spacing.xxs,

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '../../../components/atoms/Card';
-import { Term } from '../../../components/molecules/Term';
 import { analyzeTransit, type Chart } from '../../../features/chart';
 import { getBranchElement, getStemElement } from '../../../features/cycle';
 import { getTermId } from '../../../features/glossary';
@@ -27,16 +26,21 @@ export function TransitCard({ chart, period }: Props): ReactElement {
       />
       <View>
         {period.termIndex !== undefined && (
-          <DetailRow termId="concept.solar_term">
-            <Term id={getTermId('solarTerm', period.termIndex)} />
-          </DetailRow>
+          <DetailRow
+            termId="concept.solar_term"
+            valueTermId={getTermId('solarTerm', period.termIndex)}
+          />
         )}
-        <DetailRow termId={getTermId('stem', stem)} color={getStemElement(stem)}>
-          <Term id={`tenGod.${tenGod}`} />
-        </DetailRow>
-        <DetailRow termId={getTermId('branch', branch)} color={getBranchElement(branch)}>
-          <Term id={`tenGod.${transit.branchTenGod}`} />
-        </DetailRow>
+        <DetailRow
+          termId={getTermId('stem', stem)}
+          color={getStemElement(stem)}
+          valueTermId={`tenGod.${tenGod}`}
+        />
+        <DetailRow
+          termId={getTermId('branch', branch)}
+          color={getBranchElement(branch)}
+          valueTermId={`tenGod.${transit.branchTenGod}`}
+        />
         <StarList stars={transit.stars} />
       </View>
     </Card>
