@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { radius, sizes, spacing, useTheme } from '../../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -28,6 +29,7 @@ export function Chip({
   isUserText,
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
   const foreground = isSelected ? 'onInverseSurface' : 'onSurface';
   const isCheckable = role === 'radio' || role === 'checkbox';
   return (
@@ -40,6 +42,7 @@ export function Chip({
       onPress={() => onPress()}
       style={[
         styles.chip,
+        isCompact && role === 'tab' && styles.compactTab,
         isUserText && styles.userTextChip,
         { backgroundColor: isSelected ? colors.inverseSurface : colors.surfaceContainer },
       ]}
@@ -68,5 +71,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
   },
+  compactTab: { paddingHorizontal: spacing.xs },
   userTextChip: { maxWidth: 180 },
 });

@@ -20,7 +20,7 @@ export function HexagramDetailScreen({ route }: Props): ReactElement {
       eyebrow={t('hexagram.number', { number: hexagramNumber })}
       title={getName(hexagramNumber)}
     >
-      <HeroCard watermark="易">
+      <HeroCard>
         <HexagramEmblem hexagramNumber={hexagramNumber} />
       </HeroCard>
       <PassageCard hexagramNumber={hexagramNumber} lineIndex={null} />

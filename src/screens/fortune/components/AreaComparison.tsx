@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/atoms/AppText';
 import { ProgressBar } from '../../../components/atoms/ProgressBar';
 import { Row, Stack } from '../../../components/atoms/Stack';
 import { MAX_SCORE, type Area, type YearlyFortune } from '../../../features/fortune';
+import { spacing } from '../../../theme';
 import { AREA_COLORS, AreaIcon } from './AreaIcon';
 
 type Props = { area: Area; fortunes: YearlyFortune[] };
 
-/** One area's score in each year, in columns. The higher score has the area's colour. */
+/** One area's score in each year, in columns. The higher score is bold. */
 export function AreaComparison({ area, fortunes }: Props): ReactElement {
   const { t } = useTranslation('fortune');
   const highestScore = Math.max(...fortunes.map(fortune => fortune.areaScores[area]));
@@ -21,7 +23,11 @@ export function AreaComparison({ area, fortunes }: Props): ReactElement {
       <Row gap="lg">
         {fortunes.map(({ solarYear, areaScores }) => (
           <Row key={solarYear} gap="xs" isFlexible>
-            <AppText aria-hidden variant="bodyStrong">
+            <AppText
+              aria-hidden
+              variant={areaScores[area] === highestScore ? 'bodyStrong' : 'bodySmall'}
+              style={styles.score}
+            >
               {areaScores[area]}
             </AppText>
             <Stack isFlexible>
@@ -29,7 +35,7 @@ export function AreaComparison({ area, fortunes }: Props): ReactElement {
                 label={String(solarYear)}
                 value={areaScores[area]}
                 maxValue={MAX_SCORE}
-                color={areaScores[area] === highestScore ? AREA_COLORS[area] : 'outline'}
+                color={AREA_COLORS[area]}
               />
             </Stack>
           </Row>
@@ -38,3 +44,5 @@ export function AreaComparison({ area, fortunes }: Props): ReactElement {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ score: { minWidth: spacing.lg } });

@@ -48,7 +48,7 @@ export function PeriodRow({
       onPress={() => onPress()}
       style={[styles.row, { backgroundColor: colors[background] }]}
     >
-      <Row>
+      <Row gap="xs">
         <ScoreBadge score={fortune.total} />
         <Stack gap="none" isFlexible>
           <Row canWrap style={styles.title}>

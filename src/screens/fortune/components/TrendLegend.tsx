@@ -40,5 +40,11 @@ export function TrendLegend({ focusedArea, onChange }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  item: { borderRadius: radius.pill, borderWidth: sizes.focusRing, paddingHorizontal: spacing.xs },
+  item: {
+    minWidth: '30%',
+    alignItems: 'center',
+    borderRadius: radius.pill,
+    borderWidth: sizes.focusRing,
+    paddingHorizontal: spacing.xs,
+  },
 });

@@ -60,6 +60,7 @@ export function YearIndex({ subject, date }: Props): ReactElement {
       </AppText>
       {isComparing ? (
         <Notice
+          tone="neutral"
           icon={Scale}
           message={t('years.selectTwo')}
           action={{ label: t('common:actions.cancel'), onPress: endComparison }}

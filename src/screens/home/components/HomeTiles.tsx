@@ -9,7 +9,7 @@ import Hand from 'lucide-react-native/icons/hand';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Row } from '../../../components/atoms/Stack';
 import { getTermId } from '../../../features/glossary';
 import { LESSON_COUNT } from '../../../features/learn';
@@ -48,7 +48,7 @@ export function HomeTiles({ dayMaster }: Props): ReactElement {
   const titles = tiles.map(tile => t(`${tile.name}.title`));
   const layout = selectTileLayout(width, estimateMinLabelWidth(titles, fontScale, 'bodyStrong'));
   return (
-    <Row canWrap align="stretch">
+    <Row canWrap align="stretch" style={styles.grid}>
       {tiles.map(({ name, icon, routeName, subtitle }, index) => (
         <HomeTile
           key={name}
@@ -63,3 +63,6 @@ export function HomeTiles({ dayMaster }: Props): ReactElement {
     </Row>
   );
 }
+
+// On a tall screen, the rows share the remaining height.
+const styles = StyleSheet.create({ grid: { flexGrow: 1, alignContent: 'stretch' } });

@@ -57,7 +57,7 @@ export function CastingBoard({ tosses, hint }: Props): ReactElement {
   useAnnouncement(hasStarted ? [title, detail].join(separator) : null);
 
   return (
-    <HeroCard watermark="易">
+    <HeroCard>
       <Stack align="center" gap={gap}>
         <LineFigure
           lines={lines}
@@ -76,11 +76,14 @@ export function CastingBoard({ tosses, hint }: Props): ReactElement {
                 isTossed={hasStarted}
                 delayMs={index * COIN_DELAY_MS}
               />
-              {hasStarted && (
-                <AppText variant="caption" color="onSurfaceVariant" align="center">
-                  {t(`coin.${face}`)}
-                </AppText>
-              )}
+              <AppText
+                variant="caption"
+                color="onSurfaceVariant"
+                align="center"
+                style={!hasStarted && styles.hiddenCaption}
+              >
+                {t(`coin.${face}`)}
+              </AppText>
             </Stack>
           ))}
         </Row>
@@ -99,4 +102,6 @@ export function CastingBoard({ tosses, hint }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   coin: { flexShrink: 1 },
+  // Keeps its height, so that the first toss causes no layout shift.
+  hiddenCaption: { opacity: 0 },
 });
