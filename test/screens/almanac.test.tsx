@@ -22,7 +22,7 @@ async function pickDate(controlName, date) {
 
 async function openSearch(participantNames) {
   const services = await openAlmanac();
-  await pressControl(/^Find a date/);
+  await pressControl(t('almanac:search.title'));
   await pickDate(/^Until/, '2027-10-07');
   await pressControl(t('almanac:participants.add'));
   for (const name of participantNames) {

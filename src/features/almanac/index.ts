@@ -6,6 +6,7 @@ export {
   ALMANAC_RANGE,
   clampDate,
   createSearchRange,
+  getMonthRange,
   isInRange,
   MAX_SEARCH_MONTH_COUNT,
   moveRangeStart,

@@ -29,8 +29,8 @@ export function AlmanacDayScreen({ route }: StaticScreenProps<AlmanacDayParams>)
 
   return (
     <Screen
-      eyebrow={formatLunarYear(day.lunarDate)}
-      title={formatDate(date, 'full')}
+      eyebrow={`${formatDate(date, 'longWeekday')} · ${formatLunarYear(day.lunarDate)}`}
+      title={formatDate(date)}
       actions={<DateStepper unit="day" date={date} range={ALMANAC_RANGE} onChange={setDate} />}
     >
       <DayHero day={day} />

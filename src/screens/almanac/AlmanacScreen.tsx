@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { Button } from '../../components/atoms/Button';
 import { Chip } from '../../components/atoms/Chip';
 import { Row } from '../../components/atoms/Stack';
 import { ChipGroup } from '../../components/molecules/ChipGroup';
 import { Disclaimer } from '../../components/molecules/Disclaimer';
-import { ListRow } from '../../components/molecules/ListRow';
 import { Screen } from '../../components/organisms/Screen';
 import {
   ALMANAC_RANGE,
@@ -17,7 +17,6 @@ import {
   EVENT_TYPES,
   getAlmanacDay,
   isFavoredDay,
-  type AlmanacDay,
   type EventType,
 } from '../../features/almanac';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -28,15 +27,19 @@ import { DaySummary } from './components/month/DaySummary';
 import { MonthGrid } from './components/month/MonthGrid';
 import { ObservanceList } from './components/month/ObservanceList';
 import { useAlmanacText } from './hooks/useAlmanacText';
-import { useUserYearBranch } from './hooks/useUserYearBranch';
+import { useUserClash } from './hooks/useUserClash';
+
+/** On a narrower screen, "September 2027" wraps beside the month buttons. */
+const MIN_LONG_TITLE_WIDTH = 390;
 
 export function AlmanacScreen(): ReactElement {
   const { t } = useTranslation('almanac');
   const { navigate } = useNavigation();
   const { DatePicker } = useServices().components;
   const { formatDate } = useFormatters();
-  const { formatLunarYear, getAnimalName } = useAlmanacText();
-  const userBranch = useUserYearBranch();
+  const { formatLunarYear } = useAlmanacText();
+  const { width, fontScale } = useWindowDimensions();
+  const userClash = useUserClash();
   const today = useToday();
   // While pickedDate is null, the selection follows the local date.
   const [pickedDate, setPickedDate] = useState<string | null>(null);
@@ -45,16 +48,13 @@ export function AlmanacScreen(): ReactElement {
   const date = clampDate(pickedDate ?? today, ALMANAC_RANGE);
   const selectedDay = getAlmanacDay(date);
 
-  function getClashLabel(day: AlmanacDay): string | undefined {
-    return day.clashBranch === userBranch
-      ? t('clash.withUser', { animal: getAnimalName(userBranch) })
-      : undefined;
-  }
-
   return (
     <Screen
       eyebrow={formatLunarYear(selectedDay.lunarDate)}
-      title={formatDate(date, 'monthYear')}
+      title={formatDate(
+        date,
+        width / fontScale < MIN_LONG_TITLE_WIDTH ? 'shortMonthYear' : 'monthYear',
+      )}
       actions={
         <DateStepper unit="month" date={date} range={ALMANAC_RANGE} onChange={setPickedDate} />
       }
@@ -73,24 +73,25 @@ export function AlmanacScreen(): ReactElement {
         selectedDate={date}
         range={ALMANAC_RANGE}
         highlight={eventType && { eventType, isSuitable: day => isFavoredDay(day, eventType) }}
-        getClashLabel={getClashLabel}
+        clash={userClash}
         onSelect={setPickedDate}
       />
       <Row gap="xs" canWrap>
-        <Chip label={t('month.today')} icon={CalendarCheck} onPress={() => setPickedDate(null)} />
+        <Chip label={t('month.today')} onPress={() => setPickedDate(null)} />
         <Chip
           label={t('month.goToDate')}
           icon={CalendarDays}
           onPress={() => setIsPickerOpen(true)}
         />
+        <Button
+          size="medium"
+          icon={CalendarSearch}
+          label={t('search.title')}
+          onPress={() => navigate('DateSearch', eventType ? { eventType } : undefined)}
+          style={styles.searchButton}
+        />
       </Row>
-      <DaySummary day={selectedDay} eventType={eventType} clashLabel={getClashLabel(selectedDay)} />
-      <ListRow
-        icon={CalendarSearch}
-        title={t('search.title')}
-        subtitle={t('search.subtitle')}
-        onPress={() => navigate('DateSearch', eventType ? { eventType } : undefined)}
-      />
+      <DaySummary day={selectedDay} eventType={eventType} />
       <ObservanceList date={date} />
       <Disclaimer />
       <DatePicker
@@ -104,3 +105,5 @@ export function AlmanacScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ searchButton: { flexGrow: 1 } });

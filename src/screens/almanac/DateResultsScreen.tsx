@@ -3,7 +3,6 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../components/atoms/AppText';
 import { ChipGroup } from '../../components/molecules/ChipGroup';
 import { Disclaimer } from '../../components/molecules/Disclaimer';
 import { EmptyState } from '../../components/molecules/EmptyState';
@@ -29,7 +28,7 @@ export function DateResultsScreen({ route }: StaticScreenProps<SearchDraft>): Re
   const rankedDates = eventDates.map(eventDate => eventDate.date);
   const hasMatches = rankedDates.length > 0;
   const [section, setSection] = useState<Section>('ranked');
-  const [selectedDate, setSelectedDate] = useState(draft.range.startDate);
+  const [selectedDate, setSelectedDate] = useState(rankedDates[0] ?? draft.range.startDate);
   const [shortlist, setShortlist] = useState<string[]>([]);
   const datesBySection = { ranked: rankedDates, calendar: [selectedDate], excluded: excludedDates };
 
@@ -70,13 +69,6 @@ export function DateResultsScreen({ route }: StaticScreenProps<SearchDraft>): Re
         hasMatches && <ShareButton draft={draft} eventDates={eventDates} shortlist={shortlist} />
       }
     >
-      {hasMatches && (
-        <ResultsHero
-          draft={draft}
-          matchCount={rankedDates.length}
-          dayCount={rankedDates.length + excludedDates.length}
-        />
-      )}
       <ChipGroup
         role="tab"
         layout="scroll"
@@ -86,9 +78,11 @@ export function DateResultsScreen({ route }: StaticScreenProps<SearchDraft>): Re
         onChange={setSection}
       />
       {section === 'ranked' && hasMatches && (
-        <AppText variant="caption" color="onSurfaceVariant">
-          {t('results.rankingNote')}
-        </AppText>
+        <ResultsHero
+          draft={draft}
+          matchCount={rankedDates.length}
+          dayCount={rankedDates.length + excludedDates.length}
+        />
       )}
       {section === 'calendar' && (
         <ResultsCalendar draft={draft} selectedDate={selectedDate} onSelect={setSelectedDate} />

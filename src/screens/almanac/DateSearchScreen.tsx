@@ -2,6 +2,7 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { Card } from '../../components/atoms/Card';
 import { ChipGroup } from '../../components/molecules/ChipGroup';
@@ -54,6 +55,7 @@ export function DateSearchScreen({ route }: StaticScreenProps<DateSearchParams>)
         />
       }
     >
+      <AppText color="onSurfaceVariant">{t('search.subtitle')}</AppText>
       <Card>
         <SectionTitle title={t('search.event')} />
         <ChipGroup

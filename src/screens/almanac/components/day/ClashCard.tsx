@@ -1,19 +1,16 @@
 import Compass from 'lucide-react-native/icons/compass';
-import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../../components/atoms/AppText';
 import { Card } from '../../../../components/atoms/Card';
 import { Row, Stack } from '../../../../components/atoms/Stack';
-import { Notice } from '../../../../components/molecules/Notice';
 import { ZodiacArtwork } from '../../../../components/molecules/ZodiacArtwork';
 import type { AlmanacDay } from '../../../../features/almanac';
 import { getTermId } from '../../../../features/glossary';
-import { useAlmanacText } from '../../hooks/useAlmanacText';
-import { useUserYearBranch } from '../../hooks/useUserYearBranch';
 import { IconLine } from '../IconLine';
 import { LabelledTerm } from '../LabelledTerm';
+import { UserClashNotice } from '../UserClashNotice';
 
 type Props = { day: AlmanacDay };
 
@@ -21,8 +18,6 @@ const ARTWORK_SIZE = 56;
 
 export function ClashCard({ day }: Props): ReactElement {
   const { t } = useTranslation(['almanac', 'terms']);
-  const { getAnimalName } = useAlmanacText();
-  const userBranch = useUserYearBranch();
   return (
     <Card>
       <Row>
@@ -35,13 +30,7 @@ export function ClashCard({ day }: Props): ReactElement {
       <IconLine icon={Compass} color="secondary">
         {t('clash.direction', { direction: t(`terms:direction.${day.clashDirection}`) })}
       </IconLine>
-      {day.clashBranch === userBranch && (
-        <Notice
-          tone="primary"
-          icon={Zap}
-          message={t('clash.withUser', { animal: getAnimalName(userBranch) })}
-        />
-      )}
+      <UserClashNotice day={day} />
     </Card>
   );
 }

@@ -7,7 +7,12 @@ import { Glyph } from '../../../../components/atoms/Glyph';
 import { Row, Stack } from '../../../../components/atoms/Stack';
 import { HeroCard } from '../../../../components/molecules/HeroCard';
 import { PillarGlyphs } from '../../../../components/molecules/PillarGlyphs';
-import { formatLunarGlyphs, type AlmanacDay } from '../../../../features/almanac';
+import {
+  EVENT_TYPES,
+  formatLunarGlyphs,
+  isFavoredDay,
+  type AlmanacDay,
+} from '../../../../features/almanac';
 import { BRANCH_GLYPHS } from '../../../../features/cycle';
 import { getTermId } from '../../../../features/glossary';
 import { useTerms } from '../../../../hooks/useTerms';
@@ -17,14 +22,17 @@ type Props = { day: AlmanacDay };
 
 const PILLAR_KEYS = ['yearPillar', 'monthPillar', 'dayPillar'] as const;
 
-/** The lunar date, the tone that the Day Officer sets, and the three pillars. */
+/** The lunar date, the events that the day favours, and the three pillars. */
 export function DayHero({ day }: Props): ReactElement {
   const { t } = useTranslation('almanac');
-  const { getTermName, getTermDefinition } = useTerms();
-  const { isChinese, formatLunarDate, getAnimalName, listObservances } = useAlmanacText();
+  const { getTermName } = useTerms();
+  const { isChinese, joinList, formatLunarDate, getAnimalName, listObservances } = useAlmanacText();
+  const eventNames = EVENT_TYPES.filter(eventType => isFavoredDay(day, eventType)).map(eventType =>
+    t(`event.${eventType}`),
+  );
   return (
     <HeroCard watermark={BRANCH_GLYPHS[day.dayPillar.branch]}>
-      <Stack gap="xxs">
+      <Stack gap="xs">
         <Glyph size="pillar" color="secondary">
           {formatLunarGlyphs(day.lunarDate)}
         </Glyph>
@@ -34,9 +42,11 @@ export function DayHero({ day }: Props): ReactElement {
             <Badge key={name} tone="gold" label={name} />
           ))}
         </Row>
-        <AppText variant="bodySmall" color="onSurfaceVariant">
-          {getTermDefinition(getTermId('officer', day.officer))}
-        </AppText>
+        {eventNames.length > 0 && (
+          <AppText variant="bodySmall" color="onSurfaceVariant">
+            {t('factor.listed', { activities: joinList(eventNames) })}
+          </AppText>
+        )}
       </Stack>
       <Row gap="xs" align="flex-start">
         {PILLAR_KEYS.map(key => (
@@ -45,7 +55,7 @@ export function DayHero({ day }: Props): ReactElement {
             <PillarGlyphs pillar={day[key]} size="medium" />
             <AppText variant="caption" color="onSurfaceVariant">
               {getTermName(getTermId('stem', day[key].stem))}
-              {'\n'}
+              {isChinese ? ' · ' : '\n'}
               {getAnimalName(day[key].branch)}
             </AppText>
           </Stack>

@@ -60,7 +60,6 @@ export function HoursCard({ dayBranch }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   hour: {
-    rowGap: spacing.none,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xxs,
     borderRadius: radius.field,

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,7 +11,7 @@ import { splitDate } from '../../../../features/calendar';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { radius, spacing, useTheme, type ColorRole } from '../../../../theme';
 import { useAlmanacText } from '../../hooks/useAlmanacText';
-import { DayMarker } from './DayMarker';
+import { DayMarker, MARKER_SIZE } from './DayMarker';
 
 type Props = {
   day: AlmanacDay;
@@ -51,7 +51,7 @@ const CELL_COLORS = {
 /** The largest font scale at which two characters fit a seventh of a 320 dp screen. */
 export const MAX_CELL_FONT_SCALE = 1.3;
 
-export function DayCell({
+export const DayCell = memo(function DayCell({
   day,
   isSelected,
   isToday,
@@ -107,15 +107,15 @@ export function DayCell({
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cell: {
     alignItems: 'center',
-    margin: 1,
-    paddingTop: 2,
+    margin: 2,
+    paddingTop: spacing.xxs,
     borderRadius: radius.field,
     borderWidth: 1.5,
   },
-  markers: { height: spacing.sm },
+  markers: { height: MARKER_SIZE },
 });

@@ -8,7 +8,7 @@ export type MarkerKind = 'suitable' | 'clash';
 
 type Props = { kind: MarkerKind; color: ColorRole };
 
-const MARKER_SIZE = 10;
+export const MARKER_SIZE = 10;
 
 /** The mark of a suitable or a clashing day. Its shape carries the meaning without colour. */
 export function DayMarker({ kind, color }: Props): ReactElement {

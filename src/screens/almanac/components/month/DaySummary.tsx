@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +6,6 @@ import { AppText } from '../../../../components/atoms/AppText';
 import { Button } from '../../../../components/atoms/Button';
 import { Card } from '../../../../components/atoms/Card';
 import { Row } from '../../../../components/atoms/Stack';
-import { Notice } from '../../../../components/molecules/Notice';
 import { PillarGlyphs } from '../../../../components/molecules/PillarGlyphs';
 import type { AlmanacDay, EventType } from '../../../../features/almanac';
 import { getTermId } from '../../../../features/glossary';
@@ -16,18 +14,14 @@ import { useAlmanacText } from '../../hooks/useAlmanacText';
 import { DayHeading } from '../DayHeading';
 import { IconLine } from '../IconLine';
 import { LabelledTerm } from '../LabelledTerm';
+import { UserClashNotice } from '../UserClashNotice';
 import { EventVerdict } from './EventVerdict';
 
-type Props = {
-  day: AlmanacDay;
-  eventType: EventType | null;
-  /** Present when the day clashes with the user. */
-  clashLabel?: string;
-};
+type Props = { day: AlmanacDay; eventType: EventType | null };
 
 const MAX_ENTRY_COUNT = 4;
 
-export function DaySummary({ day, eventType, clashLabel }: Props): ReactElement {
+export function DaySummary({ day, eventType }: Props): ReactElement {
   const { t } = useTranslation('almanac');
   const { navigate } = useNavigation();
   const { joinList, getEntryName } = useAlmanacText();
@@ -58,7 +52,7 @@ export function DaySummary({ day, eventType, clashLabel }: Props): ReactElement 
         </IconLine>
       ))}
       {eventType && <EventVerdict day={day} eventType={eventType} />}
-      {clashLabel && <Notice tone="primary" icon={Zap} message={clashLabel} />}
+      <UserClashNotice day={day} />
       <Button
         variant="secondary"
         size="medium"

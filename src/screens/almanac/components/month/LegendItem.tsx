@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../../components/atoms/AppText';
 import { Row } from '../../../../components/atoms/Stack';
+import { spacing } from '../../../../theme';
 import { DayMarker, type MarkerKind } from './DayMarker';
 
 type Props = { kind: MarkerKind; label: string };
@@ -18,4 +19,4 @@ export function LegendItem({ kind, label }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ item: { maxWidth: '100%' } });
+const styles = StyleSheet.create({ item: { maxWidth: '100%', paddingRight: spacing.sm } });

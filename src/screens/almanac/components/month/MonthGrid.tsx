@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +7,7 @@ import { Card } from '../../../../components/atoms/Card';
 import { Row } from '../../../../components/atoms/Stack';
 import {
   DAYS_PER_WEEK,
+  getMonthRange,
   groupIntoWeeks,
   isInRange,
   listMonthDays,
@@ -18,6 +19,7 @@ import {
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { useToday } from '../../../../hooks/useToday';
 import { sizes, spacing } from '../../../../theme';
+import type { ClashMark } from '../../hooks/useUserClash';
 import { DayCell, MAX_CELL_FONT_SCALE } from './DayCell';
 import { LegendItem } from './LegendItem';
 import { SwipeArea } from './SwipeArea';
@@ -28,8 +30,7 @@ type Props = {
   /** Days outside it are disabled. */
   range: DateRange;
   highlight: { eventType: EventType; isSuitable: (day: AlmanacDay) => boolean } | null;
-  /** Returns a label for a day to mark as clashing. */
-  getClashLabel: (day: AlmanacDay) => string | undefined;
+  clash: ClashMark | null;
   onSelect: (date: string) => void;
 };
 
@@ -40,13 +41,15 @@ export function MonthGrid({
   selectedDate,
   range,
   highlight,
-  getClashLabel,
+  clash,
   onSelect,
 }: Props): ReactElement {
   const { t } = useTranslation('almanac');
   const { firstWeekday, formatDate } = useFormatters();
   const today = useToday();
-  const days = listMonthDays(selectedDate);
+  const monthStartDate = getMonthRange(selectedDate).startDate;
+  // With stable day objects, a new selection renders only two cells.
+  const days = useMemo(() => listMonthDays(monthStartDate), [monthStartDate]);
   const weeks = groupIntoWeeks(days, firstWeekday);
   // The second week of a month is always complete.
   const headerDays = weeks[1].filter(day => day !== null);
@@ -54,11 +57,10 @@ export function MonthGrid({
   const suitableLabel = highlight
     ? t('verdict.suitable', { event: t(`event.${highlight.eventType}`) })
     : undefined;
-  const clashLabels = [...new Set(days.flatMap(day => getClashLabel(day) ?? []))];
 
   return (
-    <Card padding="none" gap="xs" style={styles.card}>
-      <View testID="month-grid" style={styles.grid}>
+    <Card padding="none" gap="xxs" style={styles.card}>
+      <View style={styles.grid}>
         <Row aria-hidden gap="none" style={styles.header}>
           {headerDays.map(day => (
             <AppText
@@ -87,7 +89,9 @@ export function MonthGrid({
                       isToday={day.date === today}
                       isDisabled={!isInRange(day.date, range)}
                       suitableLabel={suitableDays.includes(day) ? suitableLabel : undefined}
-                      clashLabel={getClashLabel(day)}
+                      clashLabel={
+                        clash?.branches.includes(day.clashBranch) ? clash.label : undefined
+                      }
                       onSelect={onSelect}
                     />
                   )}
@@ -104,23 +108,16 @@ export function MonthGrid({
             label={t('month.suitableCount', { dayCount: suitableDays.length })}
           />
         )}
-        {clashLabels.map(label => (
-          <LegendItem key={label} kind="clash" label={label} />
-        ))}
+        {clash && <LegendItem kind="clash" label={clash.label} />}
       </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    alignSelf: 'center',
-    width: '100%',
-    minWidth: MIN_CARD_WIDTH,
-    paddingVertical: spacing.sm,
-  },
+  card: { alignSelf: 'center', width: '100%', minWidth: MIN_CARD_WIDTH },
   grid: { alignSelf: 'center', width: '96%', minWidth: MIN_CARD_WIDTH },
-  header: { paddingBottom: spacing.xxs },
+  header: { paddingTop: spacing.sm, paddingBottom: spacing.xxs },
   column: { flex: 1 },
-  legend: { columnGap: spacing.md, paddingHorizontal: spacing.md },
+  legend: { paddingLeft: spacing.md, paddingBottom: spacing.sm },
 });

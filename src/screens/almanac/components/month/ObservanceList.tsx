@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import MoonStar from 'lucide-react-native/icons/moon-star';
+import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,12 +13,15 @@ import { useAlmanacText } from '../../hooks/useAlmanacText';
 
 type Props = { date: string };
 
+/** Replace the glyphs where those would repeat the title. */
+const OBSERVANCE_ICONS = { festival: MoonStar, solarTerm: Sun };
+
 /** The festivals and solar terms of the month that contains date. */
 export function ObservanceList({ date }: Props): ReactElement {
   const { t } = useTranslation('almanac');
   const { navigate } = useNavigation();
   const { formatDate } = useFormatters();
-  const { listObservances } = useAlmanacText();
+  const { isChinese, listObservances } = useAlmanacText();
   const days = listMonthDays(date).filter(day => day.festival || day.solarTerm);
   return (
     <>
@@ -24,6 +29,7 @@ export function ObservanceList({ date }: Props): ReactElement {
       {days.map(day => (
         <ListRow
           key={day.date}
+          icon={isChinese ? OBSERVANCE_ICONS[day.festival ? 'festival' : 'solarTerm'] : undefined}
           leading={
             <Glyph aria-hidden color={day.festival ? 'primary' : 'secondary'}>
               {getCellGlyphs(day)}

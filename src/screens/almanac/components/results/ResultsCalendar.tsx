@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { SectionTitle } from '../../../../components/molecules/SectionTitle';
 import { isInRange, listExclusions, type AlmanacDay } from '../../../../features/almanac';
 import { useFormatters } from '../../../../hooks/useFormatters';
-import { useSearchText } from '../../hooks/useSearchText';
 import { createQuery, type SearchDraft } from '../../searchDraft';
 import { DateStepper } from '../DateStepper';
 import { MonthGrid } from '../month/MonthGrid';
@@ -12,19 +12,14 @@ type Props = { draft: SearchDraft; selectedDate: string; onSelect: (date: string
 
 /** The searched range month by month, with the matching dates highlighted. */
 export function ResultsCalendar({ draft, selectedDate, onSelect }: Props): ReactElement {
+  const { t } = useTranslation('almanac');
   const { formatDate } = useFormatters();
-  const { describeExclusion } = useSearchText(draft);
   const { eventType, range } = draft;
   const query = createQuery(draft);
+  const branches = query.participantBranchIndexes;
 
   function isSuitable(day: AlmanacDay): boolean {
     return isInRange(day.date, range) && listExclusions(day, query).length === 0;
-  }
-
-  function getClashLabel(day: AlmanacDay): string | undefined {
-    return listExclusions(day, query).includes('clash')
-      ? describeExclusion(day, 'clash')
-      : undefined;
   }
 
   return (
@@ -39,7 +34,7 @@ export function ResultsCalendar({ draft, selectedDate, onSelect }: Props): React
         selectedDate={selectedDate}
         range={range}
         highlight={{ eventType, isSuitable }}
-        getClashLabel={getClashLabel}
+        clash={branches.length > 0 ? { branches, label: t('clash.title') } : null}
         onSelect={onSelect}
       />
     </>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../../components/atoms/AppText';
 import { Row, Stack } from '../../../../components/atoms/Stack';
@@ -19,13 +20,14 @@ export function ResultsHero({ draft, matchCount, dayCount }: Props): ReactElemen
   return (
     <HeroCard watermark="吉">
       <Row gap="md">
-        <AppText variant="display" color="secondary">
+        <AppText variant="display" color="secondary" style={styles.count}>
           {matchCount}
         </AppText>
         <Stack gap="xxs" isFlexible>
-          <AppText variant="label">
-            {formatDate(range.startDate, 'medium')} – {formatDate(range.endDate, 'medium')}
-          </AppText>
+          <Row gap="xxs" canWrap>
+            <AppText variant="label">{formatDate(range.startDate, 'medium')} –</AppText>
+            <AppText variant="label">{formatDate(range.endDate, 'medium')}</AppText>
+          </Row>
           <AppText variant="bodySmall" color="onSurfaceVariant">
             {t('results.summary', { dayCount: formatNumber(dayCount) })}
           </AppText>
@@ -36,6 +38,11 @@ export function ResultsHero({ draft, matchCount, dayCount }: Props): ReactElemen
           </Row>
         </Stack>
       </Row>
+      <AppText variant="caption" color="onSurfaceVariant">
+        {t('results.rankingNote')}
+      </AppText>
     </HeroCard>
   );
 }
+
+const styles = StyleSheet.create({ count: { flexShrink: 0 } });

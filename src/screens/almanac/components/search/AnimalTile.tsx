@@ -41,7 +41,7 @@ export function AnimalTile({ branch, isSelected, isDisabled, onPress }: Props): 
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: '30%',
+    flexBasis: '30%',
     alignItems: 'center',
     gap: spacing.xxs,
     padding: spacing.xs,
