@@ -15,9 +15,11 @@ export const scene: Scene = async (app, captureScreen) => {
 
   await submitName('陈沐涵');
   await captureScreen('result');
+  await app.getText(app.t('names:fit.title')).scrollIntoViewIfNeeded();
+  await captureScreen('fit');
   await app.pressControl(app.t('names:compare.action'));
-  await captureScreen('compare-one');
   await submitName('陈子轩', 'names:compare.add');
+  await captureScreen('compare-two');
   await submitName('陈云', 'names:compare.add');
   await captureScreen('compare');
   await app.goBack();

@@ -21,7 +21,7 @@ function limitSelection(readingIds: string[]): string[] {
   return [...new Set(readingIds)].slice(0, MAX_NAME_COUNT);
 }
 
-/** Starts with the reading of readingId, followed by the newest names. */
+/** Initially selects the reading with readingId and the newest other names. */
 export function NameComparisonScreen({ route: { params } }: Props): ReactElement {
   const { t } = useTranslation('names');
   const { readings, saveName } = useNameReadings();
@@ -30,9 +30,7 @@ export function NameComparisonScreen({ route: { params } }: Props): ReactElement
     limitSelection([...(params ? [params.readingId] : []), ...readings.map(({ id }) => id)]),
   );
   // Another device can delete a requested reading while this screen is open.
-  const selectedReadings = requestedIds.flatMap(
-    id => readings.find(reading => reading.id === id) ?? [],
-  );
+  const selectedReadings = readings.filter(({ id }) => requestedIds.includes(id));
   const selectedIds = selectedReadings.map(({ id }) => id);
   const isFull = selectedIds.length === MAX_NAME_COUNT;
   return (
@@ -54,7 +52,7 @@ export function NameComparisonScreen({ route: { params } }: Props): ReactElement
       <View style={isFull && styles.hidden}>
         <NameForm
           submitLabel={t('compare.add')}
-          onSubmit={name => setRequestedIds(limitSelection([...selectedIds, saveName(name)]))}
+          onSubmit={name => setRequestedIds([...selectedIds, saveName(name)])}
         />
       </View>
       {selectedReadings.length > 0 && (

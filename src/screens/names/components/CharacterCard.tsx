@@ -8,7 +8,6 @@ import { Glyph } from '../../../components/atoms/Glyph';
 import { Row, Stack } from '../../../components/atoms/Stack';
 import { ChipGroup } from '../../../components/molecules/ChipGroup';
 import type { NameCharacter } from '../../../features/names';
-import { spacing } from '../../../theme';
 import { CharacterTile } from './CharacterTile';
 import { ElementLabel } from './ElementLabel';
 
@@ -31,43 +30,45 @@ export function CharacterCard({ character, onSelectForm }: Props): ReactElement 
   const formLabel = t('characters.chooseForm', { character: typed });
   return (
     <Card>
-      <Row align="flex-start">
+      <Row>
         <CharacterTile character={traditional} />
-        <Stack gap="xxs" isFlexible>
-          <Row gap="xs" justify="space-between" canWrap>
+        <Row gap="xxs" justify="space-between" canWrap isFlexible>
+          <Stack gap="none" style={styles.attribute}>
             {pinyin !== null && <Glyph>{pinyin}</Glyph>}
-            {strokeCount === null ? (
-              <AppText variant="bodyStrong">{t('characters.unknown')}</AppText>
-            ) : (
-              <Badge label={t('characters.strokes', { count: strokeCount })} />
+            {typed !== traditional && (
+              <AppText variant="caption" color="onSurfaceVariant">
+                {t('characters.typedAs', { character: typed })}
+              </AppText>
             )}
-          </Row>
-          <Row gap="xxs" align="flex-start" canWrap style={styles.attributes}>
-            {radical !== null && (
-              <Attribute label={t('terms:concept.radical.name')}>
-                <AppText variant="label" isUserText>
-                  {radical}
-                </AppText>
-              </Attribute>
-            )}
-            {structure && (
-              <Attribute label={t('characters.structure')}>
-                <AppText variant="label">{t(`structures.${structure}`)}</AppText>
-              </Attribute>
-            )}
-            {element && (
-              <Attribute label={t('characters.element')}>
-                <ElementLabel element={element} />
-              </Attribute>
-            )}
-          </Row>
-          {typed !== traditional && forms.length === 1 && (
-            <AppText variant="caption" color="onSurfaceVariant">
-              {t('characters.typedAs', { character: typed })}
-            </AppText>
-          )}
-        </Stack>
+          </Stack>
+          <Badge
+            label={
+              strokeCount === null
+                ? t('characters.unknown')
+                : t('characters.strokes', { count: strokeCount })
+            }
+          />
+        </Row>
       </Row>
+      {radical !== null && (
+        <Row gap="md" align="flex-start" canWrap>
+          <Attribute label={t('terms:concept.radical.name')}>
+            <AppText variant="label" isUserText>
+              {radical}
+            </AppText>
+          </Attribute>
+          {structure && (
+            <Attribute label={t('characters.structure')}>
+              <AppText variant="label">{t(`structures.${structure}`)}</AppText>
+            </Attribute>
+          )}
+          {element && (
+            <Attribute label={t('characters.element')}>
+              <ElementLabel element={element} />
+            </Attribute>
+          )}
+        </Row>
+      )}
       {forms.length > 1 && (
         <Stack gap="xxs">
           <AppText variant="caption" color="onSurfaceVariant">
@@ -89,7 +90,4 @@ export function CharacterCard({ character, onSelectForm }: Props): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({
-  attributes: { columnGap: spacing.sm },
-  attribute: { maxWidth: '100%' },
-});
+const styles = StyleSheet.create({ attribute: { minWidth: 50, maxWidth: '100%' } });

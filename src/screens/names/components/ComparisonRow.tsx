@@ -40,6 +40,7 @@ export function ComparisonRow({ label, analyses, getCell }: Props): ReactElement
       >
         <AppText
           variant="bodyStrong"
+          isUserText
           color={foreground}
           align="center"
           maxFontSizeMultiplier={MAX_FONT_SCALE}

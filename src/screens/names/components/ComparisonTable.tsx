@@ -20,6 +20,14 @@ import { UnknownCharactersNotice } from './UnknownCharactersNotice';
 
 type Props = { analyses: NameAnalysis[]; subject: FitSubject | null };
 
+function getStrokesCell({ characters }: NameAnalysis): ComparisonCell {
+  return {
+    value: characters.map(({ traditional }) => traditional).join(''),
+    caption: characters.map(({ strokeCount }) => strokeCount ?? '?').join(' · '),
+    isHighlighted: false,
+  };
+}
+
 export function ComparisonTable({ analyses, subject }: Props): ReactElement {
   const { t } = useTranslation('names');
   const { getTermName } = useTerms();
@@ -73,6 +81,11 @@ export function ComparisonTable({ analyses, subject }: Props): ReactElement {
       <ComparisonHero analyses={analyses} />
       <UnknownCharactersNotice characters={analyses.flatMap(({ characters }) => characters)} />
       <Card>
+        <ComparisonRow
+          label={getTermName('concept.kangxi_strokes')}
+          analyses={analyses}
+          getCell={getStrokesCell}
+        />
         {GRID_KEYS.map(key => (
           <ComparisonRow
             key={key}

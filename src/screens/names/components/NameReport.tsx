@@ -56,6 +56,7 @@ export function NameReport({ reading }: Props): ReactElement {
     >
       <NameHero analysis={analysis} />
       <UnknownCharactersNotice characters={characters} />
+      <SectionTitle title={t('characters.title')} />
       <SplitPicker
         text={reading.input}
         surnameLength={surnameLength}
@@ -63,7 +64,7 @@ export function NameReport({ reading }: Props): ReactElement {
           length !== surnameLength && updateName(splitName(reading.input, length))
         }
       />
-      <SectionTitle title={t('characters.title')} trailing={<Term id="concept.kangxi_strokes" />} />
+      <Term id="concept.kangxi_strokes" />
       {characters.map((character, index) => (
         <CharacterCard
           key={index}

@@ -27,7 +27,7 @@ export function SoundCard({ pattern }: Props): ReactElement {
   const { colors } = useTheme();
   return (
     <Card gap="md">
-      <Row gap="xxs" align="flex-start" justify="center" canWrap>
+      <Row gap="sm" align="flex-start" justify="center" canWrap>
         {pattern.syllables.map(({ pinyin, tone }, index) => (
           <Stack key={index} accessible gap="xxs" align="center" style={styles.syllable}>
             <View aria-hidden>
@@ -76,4 +76,4 @@ export function SoundCard({ pattern }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ syllable: { flexBasis: '22%', flexGrow: 1 } });
+const styles = StyleSheet.create({ syllable: { flexBasis: '20%', flexGrow: 1 } });
