@@ -21,11 +21,12 @@ export function AreaComparison({ area, fortunes }: Props): ReactElement {
         <AppText variant="label">{t(`areas.${area}`)}</AppText>
       </Row>
       <Row gap="lg">
-        {fortunes.map(({ solarYear, areaScores }) => (
-          <Row key={solarYear} gap="xs" isFlexible>
+        {fortunes.map(({ solarYear, areaScores }, index) => (
+          <Row key={solarYear} gap="xs" isFlexible style={index > 0 && styles.mirroredColumn}>
             <AppText
               aria-hidden
               variant={areaScores[area] === highestScore ? 'bodyStrong' : 'bodySmall'}
+              align="center"
               style={styles.score}
             >
               {areaScores[area]}
@@ -45,4 +46,7 @@ export function AreaComparison({ area, fortunes }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ score: { minWidth: spacing.lg } });
+const styles = StyleSheet.create({
+  mirroredColumn: { flexDirection: 'row-reverse' },
+  score: { minWidth: spacing.lg },
+});
