@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Row, Stack } from '../../../components/atoms/Stack';
 import { Term } from '../../../components/molecules/Term';
 import type { TermId } from '../../../features/glossary';
-import type { ColorRole } from '../../../theme';
+import { spacing, type ColorRole } from '../../../theme';
 
 type Props = { termId: TermId; color?: ColorRole; valueTermId?: TermId; children?: ReactNode };
 
@@ -16,7 +16,7 @@ export function DetailRow({
   children,
 }: Props): ReactElement {
   return (
-    <Row gap="xs">
+    <Row gap="xs" style={styles.row}>
       <Stack align="flex-start" isFlexible>
         <Term id={termId} variant="bodySmall" color={color} />
       </Stack>
@@ -27,4 +27,7 @@ export function DetailRow({
   );
 }
 
-const styles = StyleSheet.create({ value: { maxWidth: '55%' } });
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.xxs },
+  value: { maxWidth: '55%' },
+});

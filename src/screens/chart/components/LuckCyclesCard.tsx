@@ -40,7 +40,8 @@ export function LuckCyclesCard({ chart, onSelect }: Props): ReactElement {
           >
             <Row>
               <PillarGlyphs pillar={cycle} size="medium" />
-              <Stack gap="none" isFlexible>
+              <Stack gap="none" align="flex-start" isFlexible>
+                {cycle === currentCycle && <Badge tone="gold" label={t('now')} />}
                 <AppText variant="label">
                   {t(`fortune:themes.${getTenGod(chart.dayMaster, cycle.stem)}.title`)}
                 </AppText>
@@ -51,11 +52,7 @@ export function LuckCyclesCard({ chart, onSelect }: Props): ReactElement {
                   })}
                 </AppText>
               </Stack>
-              {cycle === currentCycle ? (
-                <Badge tone="gold" label={t('now')} />
-              ) : (
-                <Icon icon={ChevronRight} color="outline" />
-              )}
+              <Icon icon={ChevronRight} color="outline" />
             </Row>
           </Touchable>
         ))}
