@@ -16,10 +16,14 @@ export type LessonParams = { lessonId: LessonId };
 
 const SECTION_NUMBERS = [1, 2, 3] as const;
 
+/** Their figures are long and use terms that the text introduces, so they follow the text. */
+const TEXT_FIRST_LESSON_IDS: LessonId[] = ['favorable_elements', 'ten_gods', 'luck_cycles'];
+
 export function LessonScreen({ route }: StaticScreenProps<LessonParams>): ReactElement {
   const { t } = useTranslation(['learn', 'lessons']);
   const { lessonId } = route.params;
   const { number, topic, termIds, feature } = getLesson(lessonId);
+  const isTextFirst = TEXT_FIRST_LESSON_IDS.includes(lessonId);
 
   return (
     <Screen
@@ -27,13 +31,14 @@ export function LessonScreen({ route }: StaticScreenProps<LessonParams>): ReactE
       title={t(`lessons:${lessonId}.title`)}
     >
       <Stack gap="lg">
-        <LessonFigure lessonId={lessonId} />
+        {!isTextFirst && <LessonFigure lessonId={lessonId} />}
         {SECTION_NUMBERS.map(sectionNumber => (
           <Stack key={sectionNumber} gap="xs">
             <SectionTitle title={t(`lessons:${lessonId}.sections.${sectionNumber}.heading`)} />
             <AppText selectable>{t(`lessons:${lessonId}.sections.${sectionNumber}.body`)}</AppText>
           </Stack>
         ))}
+        {isTextFirst && <LessonFigure lessonId={lessonId} />}
         <Stack>
           <Card>
             <AppText role="heading" variant="eyebrow" color="secondary">

@@ -18,12 +18,12 @@ import {
   FacingFigure,
   LuckCyclesFigure,
   LuopanFigure,
+  NameGridsFigure,
   PillarsFigure,
 } from './figures/featureFigures';
 import { KuaFigure } from './figures/KuaFigure';
 import { LunarMonthFigure } from './figures/LunarMonthFigure';
 import { LuoShuFigure } from './figures/LuoShuFigure';
-import { NameGridsFigure } from './figures/NameGridsFigure';
 import { RelationsFigure } from './figures/RelationsFigure';
 import { SixtyCycleFigure } from './figures/SixtyCycleFigure';
 import { SolarTermsFigure } from './figures/SolarTermsFigure';

@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingVertical: spacing.xxs,
+    paddingHorizontal: 2,
     borderRadius: radius.field,
     borderWidth: 1,
   },

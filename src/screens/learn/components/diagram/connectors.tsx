@@ -20,6 +20,8 @@ type ConnectorProps = LineStyle & {
   to: Point;
   /** The gap left at each end. */
   inset?: number;
+  /** The sideways offset of the line's midpoint. */
+  bend?: number;
   hasHead?: boolean;
 };
 
@@ -27,12 +29,16 @@ export function Connector({
   from,
   to,
   inset = 0,
+  bend = 0,
   hasHead = false,
   color,
   dashArray,
 }: ConnectorProps): ReactElement {
   const { colors } = useTheme();
-  const end = Math.hypot(to.x - from.x, to.y - from.y) - inset;
+  const length = Math.hypot(to.x - from.x, to.y - from.y);
+  const end = length - inset;
+  const control = { x: length / 2, y: 2 * bend };
+  const headDegrees = convertToDegrees(Math.atan2(-control.y, end - control.x));
   const degrees = convertToDegrees(Math.atan2(to.y - from.y, to.x - from.x));
   return (
     <G
@@ -40,8 +46,8 @@ export function Connector({
       stroke={colors[color]}
       transform={`translate(${from.x} ${from.y}) rotate(${degrees})`}
     >
-      <Path d={`M${inset} 0H${end}`} strokeDasharray={dashArray} />
-      {hasHead && <Path d={HEAD_PATH} transform={`translate(${end} 0)`} />}
+      <Path d={`M${inset} 0Q${control.x} ${control.y} ${end} 0`} strokeDasharray={dashArray} />
+      {hasHead && <Path d={HEAD_PATH} transform={`translate(${end} 0) rotate(${headDegrees})`} />}
     </G>
   );
 }

@@ -11,6 +11,8 @@ import { FigureLabel } from '../diagram/labels';
 
 const PALACE_PITCH = 100;
 const NODE_SIZE = 54;
+/** The arrow from south to north curves around the centre node. */
+const NORTH_ARROW_BEND = 38;
 
 /** This year's stars, joined by arrows in the order of their flight from the centre. */
 export function AnnualStarsFigure(): ReactElement {
@@ -22,6 +24,7 @@ export function AnnualStarsFigure(): ReactElement {
       from={getPalacePoint(FLIGHT_PATH[previousIndex], PALACE_PITCH)}
       to={getPalacePoint(palace, PALACE_PITCH)}
       inset={NODE_SIZE / 2 + 4}
+      bend={palace === 'N' ? NORTH_ARROW_BEND : 0}
       color="secondary"
       hasHead
     />

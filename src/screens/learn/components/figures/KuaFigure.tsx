@@ -38,7 +38,7 @@ export function KuaFigure({ chart: { kuaNumber } }: Props): ReactElement {
   }
 
   return (
-    <Card padding="sm">
+    <Card padding="xs">
       <TileGrid columnCount={3}>{GRID_PALACES.map(renderPalace)}</TileGrid>
     </Card>
   );

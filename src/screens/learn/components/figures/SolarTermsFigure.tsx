@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Circle, G, Rect, Text } from 'react-native-svg';
 import { Card } from '../../../../components/atoms/Card';
-import { findCurrentSolarTerm } from '../../../../features/almanac';
 import {
+  findCurrentSolarTerm,
   formatDayNumber,
   getChinaDayNumber,
   LICHUN_TERM_INDEX,
+  parseDayNumber,
   SOLAR_TERM_COUNT,
 } from '../../../../features/calendar';
 import { FULL_TURN_DEGREES, normalizeDegrees } from '../../../../features/compass';
@@ -32,7 +33,7 @@ const OUTER_GLYPH_RADIUS = 117;
 export function SolarTermsFigure(): ReactElement {
   const { t } = useTranslation('learn');
   const { formatDate } = useFormatters();
-  const currentTerm = findCurrentSolarTerm(useToday());
+  const currentTerm = findCurrentSolarTerm(parseDayNumber(useToday()));
   const termId = getTermId('solarTerm', currentTerm.termIndex);
   const startDate = formatDayNumber(getChinaDayNumber(currentTerm.startMs));
   const marks = Array.from({ length: SOLAR_TERM_COUNT }, (_, termIndex) => (
@@ -73,7 +74,7 @@ function TermMark({
   const degrees = normalizeDegrees((termIndex - SUMMER_SOLSTICE_TERM_INDEX) * STEP_DEGREES);
   // The two characters stay upright and read left to right or top to bottom.
   const glyphRadii =
-    degrees > 45 && degrees <= 225
+    degrees >= 45 && degrees < 225
       ? [INNER_GLYPH_RADIUS, OUTER_GLYPH_RADIUS]
       : [OUTER_GLYPH_RADIUS, INNER_GLYPH_RADIUS];
   const startsMonth = termIndex % 2 === 0;

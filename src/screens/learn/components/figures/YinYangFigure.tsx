@@ -19,7 +19,7 @@ export function YinYangFigure(): ReactElement {
       <Diagram
         shapes={
           <>
-            <Circle r={124} fill={colors.surfaceContainer} />
+            <Circle r={120} fill={colors.secondaryContainer} />
             <Taiji radius={104} />
           </>
         }

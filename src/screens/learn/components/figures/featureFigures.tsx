@@ -6,6 +6,7 @@ import { Stack } from '../../../../components/atoms/Stack';
 import { Term } from '../../../../components/molecules/Term';
 import type { Chart } from '../../../../features/chart';
 import { resolveCasting } from '../../../../features/iching';
+import { analyzeName } from '../../../../features/names';
 import { SELF_PROFILE_ID, type Profile } from '../../../../features/records';
 import { useIsCompact } from '../../../../hooks/useIsCompact';
 import { useTerms } from '../../../../hooks/useTerms';
@@ -15,6 +16,7 @@ import { UnknownTimeNotice } from '../../../chart/components/UnknownTimeNotice';
 import { DialFace } from '../../../compass/components/dial/DialFace';
 import { FacingDrawing } from '../../../compass/components/guide/drawings';
 import { CastingHero } from '../../../iching/components/CastingHero';
+import { GridDiagram } from '../../../names/components/GridDiagram';
 
 // These figures embed the components of the features that their lessons teach.
 
@@ -71,4 +73,15 @@ export function FacingFigure(): ReactElement {
 
 export function ChangingLineFigure(): ReactElement {
   return <CastingHero question={null} result={resolveCasting([7, 7, 7, 9, 7, 7])} />;
+}
+
+export function NameGridsFigure(): ReactElement | null {
+  const analysis = analyzeName({ surname: '陈', givenName: '沐涵' });
+  return (
+    analysis.grids && (
+      <Card>
+        <GridDiagram analysis={analysis} grids={analysis.grids} />
+      </Card>
+    )
+  );
 }
