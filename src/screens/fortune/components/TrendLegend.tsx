@@ -41,7 +41,7 @@ export function TrendLegend({ focusedArea, onChange }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   item: {
-    minWidth: '30%',
+    minWidth: '25%',
     alignItems: 'center',
     borderRadius: radius.pill,
     borderWidth: sizes.focusRing,
