@@ -1,3 +1,4 @@
+import { LESSONS } from '../../src/features/learn';
 import { expect, test } from './fixtures';
 
 test('a lesson leads to the glossary, its feature and the next lesson, and counts as done', async ({
@@ -23,4 +24,22 @@ test('a lesson leads to the glossary, its feature and the next lesson, and count
   await expect(
     app.getText(app.t('learn:progress', { completedCount: 1, lessonCount: 24 })),
   ).toBeVisible();
+});
+
+test('every linked feature opens over its lesson, and Back returns to the lesson', async ({
+  app,
+}) => {
+  const lessonIdsByFeature = new Map(LESSONS.map(lesson => [lesson.feature, lesson.id]));
+  await app.launchSignedIn();
+  await app.openTile('learn');
+
+  for (const [feature, lessonId] of lessonIdsByFeature) {
+    const completeButton = app.getControl(app.t('learn:lesson.complete'));
+    await app.pressText(app.t(`lessons:${lessonId}.title`));
+    await app.pressText(app.t(`learn:features.${feature}`));
+    await expect(completeButton).toBeHidden();
+    await app.goBack();
+    await expect(completeButton).toBeVisible();
+    await app.goBack();
+  }
 });
