@@ -113,14 +113,18 @@ describe('sign-in', () => {
     expect(screen.getByRole('button', { name: 'Sign in' })).toBeEnabled();
   });
 
-  test('an account that fails to load reports it and then opens', async () => {
+  test('an account that fails to load opens when the connection returns', async () => {
     const account = await createSeededAccount({ hasProfile: false });
-    await openSignIn();
-    injectFault('initializeAccount', NETWORK_FAULTS.droppedRequest);
-
+    const { network } = await openSignIn();
+    void injectFault('initializeAccount', () => {
+      network.setOnline(false);
+      return NETWORK_FAULTS.droppedRequest();
+    });
     await signIn(account);
-
     await screen.findByText(t('account:loading.failedTitle'));
+
+    act(() => network.setOnline(true));
+
     expect(await findProfileSetup()).toBeOnTheScreen();
   });
 });

@@ -29,7 +29,7 @@ export function ProfileHero({ profile }: Props): ReactElement {
             {profile.name}
           </AppText>
           <AppText
-            variant="bodySmall"
+            variant="caption"
             color="onSurfaceVariant"
             numberOfLines={1}
             ellipsizeMode="middle"
