@@ -5,16 +5,19 @@ import { AppText } from '../../../components/atoms/AppText';
 import { Card } from '../../../components/atoms/Card';
 import { Row, Stack } from '../../../components/atoms/Stack';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useIsCompact } from '../../../hooks/useIsCompact';
 import { CalibrationDrawing } from './guide/drawings';
 
 export function CalibrationPrompt(): ReactElement {
   const { t } = useTranslation('compass');
+  const isCompact = useIsCompact();
+  const Layout = isCompact ? Stack : Row;
   useAnnouncement(t('calibration.title'));
   return (
     <Card>
-      <Row>
+      <Layout>
         <CalibrationDrawing />
-        <Stack gap="xxs" isFlexible>
+        <Stack gap="xxs" isFlexible={!isCompact}>
           <AppText role="alert" variant="bodyStrong">
             {t('calibration.title')}
           </AppText>
@@ -22,7 +25,7 @@ export function CalibrationPrompt(): ReactElement {
             {t('calibration.body')}
           </AppText>
         </Stack>
-      </Row>
+      </Layout>
     </Card>
   );
 }

@@ -20,7 +20,7 @@ type Props = { store: CompassStore; kuaNumber: number };
 export function KuaDirectionsCard({ store, kuaNumber }: Props): ReactElement {
   const { t } = useTranslation('compass');
   const { colors } = useTheme();
-  const { getPalaceName } = useCompassLabels();
+  const { getPalaceLabel, getPalaceName } = useCompassLabels();
   const currentDirection = useStore(store, state => findMountain(state.headingDegrees).direction);
   const kuaDirections = listKuaDirections(kuaNumber);
 
@@ -47,8 +47,8 @@ export function KuaDirectionsCard({ store, kuaNumber }: Props): ReactElement {
                 ]}
               >
                 <Term id={`kuaQuality.${quality}`} />
-                <AppText variant="bodySmall" align="right">
-                  {getPalaceName(direction)}
+                <AppText variant="bodySmall" align="right" aria-label={getPalaceName(direction)}>
+                  {getPalaceLabel(direction)}
                 </AppText>
               </Row>
             ))}

@@ -30,8 +30,8 @@ export function ReadingCard({ store }: Props): ReactElement {
   }
 
   return (
-    <Card padding="sm" style={styles.card}>
-      <Row gap="none">
+    <Card padding="sm">
+      <Row gap="none" style={styles.summary}>
         <Stack isFlexible>{sensorStatus !== 'starting' && <FacingSummary facing={facing} />}</Stack>
         {sensorStatus !== 'unavailable' && (
           <IconButton
@@ -48,4 +48,4 @@ export function ReadingCard({ store }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingLeft: spacing.md } });
+const styles = StyleSheet.create({ summary: { paddingLeft: spacing.xxs } });

@@ -63,10 +63,13 @@ export function CaptureStep({ kind, onCapture }: Props): ReactElement {
   return (
     <ViewfinderLayout kind={kind} preview={preview}>
       <CameraPermissionNotice status={status} onRequestPermission={requestPermission} />
-      {failedSource && <Notice tone="error" message={t(`capture.${failedSource}Error`)} />}
-      <AppText variant="bodySmall" align="center">
-        {t(`${kind}.tip`)}
-      </AppText>
+      {failedSource ? (
+        <Notice tone="error" message={t(`capture.${failedSource}Error`)} />
+      ) : (
+        <AppText variant="bodySmall" align="center">
+          {t(`${kind}.tip`)}
+        </AppText>
+      )}
       <Row justify="space-evenly">
         <IconButton
           icon={Images}

@@ -75,9 +75,9 @@ export function MeasuredPhoto({ photo, overlay }: Props): ReactElement {
           {overlay.paths.map(renderPath)}
         </Svg>
       </PhotoFrame>
-      <Row canWrap justify="center" style={styles.legend}>
+      <Row canWrap gap="xxs" justify="center">
         {features.map(feature => (
-          <Row key={feature} gap="xxs">
+          <Row key={feature} gap="xxs" style={styles.legendItem}>
             <View
               style={[
                 styles.legendMark,
@@ -95,6 +95,6 @@ export function MeasuredPhoto({ photo, overlay }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  legend: { rowGap: spacing.xxs },
+  legendItem: { paddingHorizontal: spacing.xxs },
   legendMark: { width: spacing.sm, height: spacing.xxs, borderRadius: radius.pill },
 });

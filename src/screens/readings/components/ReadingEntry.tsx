@@ -17,7 +17,7 @@ import { READING_GLYPHS } from '../readingGlyphs';
 
 type Props = { kind: Reading['kind']; onPress: () => void };
 
-const EMBLEM_SIZE = 64;
+const EMBLEM_SIZE = 56;
 
 /** The card that starts one kind of reading, with its price. */
 export function ReadingEntry({ kind, onPress }: Props): ReactElement {

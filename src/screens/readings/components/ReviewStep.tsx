@@ -108,4 +108,4 @@ export function ReviewStep({ kind, photo, state, onSubmit, onRetake }: Props): R
   );
 }
 
-const styles = StyleSheet.create({ photo: { flex: 1, minHeight: 160 } });
+const styles = StyleSheet.create({ photo: { flex: 1, minHeight: 128 } });

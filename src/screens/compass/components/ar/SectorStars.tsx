@@ -7,15 +7,18 @@ import { Row, Stack } from '../../../../components/atoms/Stack';
 import type { Direction } from '../../../../features/compass';
 import { computeFlyingStarChart } from '../../../../features/flyingStars';
 import type { Home } from '../../../../features/records';
+import { useIsCompact } from '../../../../hooks/useIsCompact';
 import { useCompassLabels } from '../../hooks/useCompassLabels';
 import { usePalaceReading } from '../../hooks/usePalaceReading';
 import { StarNumbers } from '../stars/StarNumbers';
 
 type Props = { home: Home; direction: Direction };
 
+/** On a compact screen the explanation is omitted, because it would cover the markers. */
 export function SectorStars({ home, direction }: Props): ReactElement {
   const { t } = useTranslation('compass');
   const { getPalaceName } = useCompassLabels();
+  const isCompact = useIsCompact();
   const { stars, theme, description } = usePalaceReading(computeFlyingStarChart(home), direction);
   return (
     <Card>
@@ -23,9 +26,11 @@ export function SectorStars({ home, direction }: Props): ReactElement {
         <StarNumbers stars={stars} />
         <Stack gap="xxs" isFlexible>
           <AppText variant="bodyStrong">{`${getPalaceName(direction)} · ${t(`theme.${theme}.name`)}`}</AppText>
-          <AppText variant="caption" color="onSurfaceVariant">
-            {t(`theme.${theme}.body`)}
-          </AppText>
+          {!isCompact && (
+            <AppText variant="caption" color="onSurfaceVariant">
+              {t(`theme.${theme}.body`)}
+            </AppText>
+          )}
         </Stack>
       </Row>
     </Card>

@@ -65,6 +65,7 @@ export const DialFace = memo(function DialFace({ size, kuaNumber }: Props): Reac
   const { getDirectionAbbreviation } = useCompassLabels();
   const radius = size / 2;
   const glyphFont = { fontFamily: fontFamilies.glyph, fontSize: radius * GLYPH_SIZE_RATIO };
+  const degreeFont = getTextStyle('caption', { ...script, usesSystemFont: false });
   const kuaDirections = kuaNumber === undefined ? [] : listKuaDirections(kuaNumber);
   const favorableDirections = kuaDirections
     .filter(({ isFavorable }) => isFavorable)
@@ -85,7 +86,7 @@ export const DialFace = memo(function DialFace({ size, kuaNumber }: Props): Reac
           text={String(degrees)}
           distance={radius * RING_RADII.degreeLabels}
           degrees={degrees}
-          font={getTextStyle('caption', script)}
+          font={degreeFont}
           color={colors.onHeroVariant}
         />
       ))}

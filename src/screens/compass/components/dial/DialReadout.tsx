@@ -29,7 +29,15 @@ export function DialReadout({ store, size }: Props): ReactElement {
   return (
     <View
       accessible
-      style={[styles.disc, { width: size, height: size, backgroundColor: colors.surfaceBright }]}
+      style={[
+        styles.disc,
+        {
+          width: size,
+          height: size,
+          backgroundColor: colors.surfaceBright,
+          borderColor: colors.onHeroAccent,
+        },
+      ]}
     >
       {isStarting ? (
         <ActivityIndicator color={colors.primary} />
@@ -53,5 +61,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
+    borderWidth: 1,
   },
 });

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../../../components/atoms/AppText';
 import { Card } from '../../../../components/atoms/Card';
 import { Icon } from '../../../../components/atoms/Icon';
-import { Row } from '../../../../components/atoms/Stack';
+import { Row, Stack } from '../../../../components/atoms/Stack';
 import type {
   FlyingStarChart,
   Palace,
@@ -32,33 +32,34 @@ const THEME_COLORS: Record<PalaceTheme, ColorRole> = {
 export function PalaceCell({ chart, palace, rooms, onPress }: Props): ReactElement {
   const { t } = useTranslation('compass');
   const { colors } = useTheme();
-  const { getPalaceName } = useCompassLabels();
+  const { getPalaceLabel } = useCompassLabels();
   const { stars, theme, description } = usePalaceReading(chart, palace);
   const palaceRooms = ROOM_KINDS.filter(room => rooms[room] === palace);
   const borderColor = palace === chart.facing.direction ? colors.primary : colors.surfaceBright;
 
   return (
     <Card
-      gap="xxs"
-      padding="xxs"
+      padding="none"
       accessibilityLabel={description}
       onPress={onPress}
       style={[styles.cell, { borderColor }]}
     >
-      <AppText variant="caption" color="onSurfaceVariant" align="center">
-        {getPalaceName(palace)}
-      </AppText>
-      <StarNumbers stars={stars} />
-      <AppText variant="captionStrong" color={THEME_COLORS[theme]} align="center">
-        {t(`theme.${theme}.name`)}
-      </AppText>
-      {palaceRooms.length > 0 && (
-        <Row gap="xxs" justify="center" canWrap>
-          {palaceRooms.map(room => (
-            <Icon key={room} icon={ROOM_ICONS[room]} size="smallIcon" />
-          ))}
-        </Row>
-      )}
+      <Stack gap="xxs" align="center" style={styles.content}>
+        <AppText variant="caption" color="onSurfaceVariant" align="center">
+          {getPalaceLabel(palace)}
+        </AppText>
+        <StarNumbers stars={stars} />
+        <AppText variant="captionStrong" color={THEME_COLORS[theme]} align="center">
+          {t(`theme.${theme}.name`)}
+        </AppText>
+        {palaceRooms.length > 0 && (
+          <Row gap="xxs" justify="center" canWrap>
+            {palaceRooms.map(room => (
+              <Icon key={room} icon={ROOM_ICONS[room]} size="smallIcon" />
+            ))}
+          </Row>
+        )}
+      </Stack>
     </Card>
   );
 }
@@ -66,10 +67,9 @@ export function PalaceCell({ chart, palace, rooms, onPress }: Props): ReactEleme
 const styles = StyleSheet.create({
   cell: {
     flex: 1,
-    alignItems: 'center',
     justifyContent: 'flex-start',
-    paddingVertical: spacing.xs,
     borderRadius: radius.field,
     borderWidth: 2,
   },
+  content: { paddingVertical: spacing.xs },
 });

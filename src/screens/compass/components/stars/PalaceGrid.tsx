@@ -12,6 +12,7 @@ import {
   type Palace,
   type RoomPalaces,
 } from '../../../../features/flyingStars';
+import { useIsCompact } from '../../../../hooks/useIsCompact';
 import { useTerms } from '../../../../hooks/useTerms';
 import { useCompassLabels } from '../../hooks/useCompassLabels';
 import { PalaceCell } from './PalaceCell';
@@ -28,7 +29,8 @@ type Props = {
 export function PalaceGrid({ chart, rooms, onChangeRooms }: Props): ReactElement {
   const { getTermName } = useTerms();
   const { getPalaceName } = useCompassLabels();
-  // The palace outlives isSheetOpen, so that the sheet keeps its content while it closes.
+  const cellGap = useIsCompact() ? 'xxs' : 'xs';
+  // selectedPalace is not reset on close, so that the sheet keeps its content while it closes.
   const [selectedPalace, setSelectedPalace] = useState<Palace>('C');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -39,7 +41,7 @@ export function PalaceGrid({ chart, rooms, onChangeRooms }: Props): ReactElement
   }
 
   return (
-    <Stack gap="xs" testID="palace-grid">
+    <Stack gap={cellGap} testID="palace-grid">
       <Row gap="xxs" justify="center">
         <Icon icon={ArrowUp} color="primary" size="smallIcon" />
         <AppText variant="eyebrow" color="primary">
@@ -47,7 +49,7 @@ export function PalaceGrid({ chart, rooms, onChangeRooms }: Props): ReactElement
         </AppText>
       </Row>
       {getPalaceRows(chart.facing.direction).map(palaces => (
-        <Row key={palaces[0]} gap="xs" align="stretch">
+        <Row key={palaces[0]} gap={cellGap} align="stretch">
           {palaces.map(palace => (
             <PalaceCell
               key={palace}
