@@ -10,7 +10,7 @@ async function openAlmanac() {
   };
   const { services } = await renderSignedInApp({}, { clock });
   await openTile('almanac');
-  await screen.findByText('January 2027');
+  await screen.findByTestId('day-2027-01-08');
   act(() => services.network.setOnline(false));
   return services;
 }
@@ -49,7 +49,7 @@ test('the grid stops at December 2099, and Today returns to the current month', 
   expect(screen.getByLabelText(t('almanac:month.next'))).toBeDisabled();
 
   await pressControl(t('almanac:month.today'));
-  expect(screen.getByText('January 2027')).toBeOnTheScreen();
+  expect(screen.getByTestId('day-2027-01-08')).toBeSelected();
 });
 
 test("a day shows plain explanations, the user's score and the term's local time", async () => {

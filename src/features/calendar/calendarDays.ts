@@ -20,7 +20,7 @@ export function getDayPillar(dayNumber: number): Pillar {
 }
 
 /** Returns the day number, in UTC+8, of a solar term (0 = 小寒) of a Gregorian year. */
-export function getSolarTermDayNumber(year: number, termIndex: number): number {
+function getSolarTermDayNumber(year: number, termIndex: number): number {
   return getChinaDayNumber(getCalendarYear(year).termUnixSeconds[termIndex] * MS_PER_SECOND);
 }
 

@@ -1,9 +1,4 @@
-export {
-  getCalendarDay,
-  getDayPillar,
-  getSolarTermDayNumber,
-  listCalendarDays,
-} from './calendarDays';
+export { getCalendarDay, getDayPillar, listCalendarDays } from './calendarDays';
 export type { CalendarDay } from './calendarDays';
 export { FIRST_TABLE_YEAR, LAST_TABLE_YEAR } from './calendarTable';
 export type { CalendarYear } from './calendarTable';
@@ -28,11 +23,10 @@ export {
 } from './dates';
 export type { ClockReading } from './dates';
 export { convertLunarToSolar, getLunarDate, listLunarMonths } from './lunarDates';
-export type { LunarDate, LunarMonth } from './lunarDates';
+export type { LunarDate } from './lunarDates';
 export { findSolarMonth, listSolarMonths } from './solarMonths';
 export type { SolarMonth } from './solarMonths';
 export {
-  CHINA_UTC_OFFSET_MIN,
   findCurrentSolarTerm,
   getChinaDayNumber,
   getSolarTermInstantMs,

@@ -2,7 +2,7 @@ import { getCalendarYear } from './calendarTable';
 import { formatDayNumber, MS_PER_DAY } from './dates';
 
 export type LunarDate = { year: number; month: number; day: number; isLeapMonth: boolean };
-export type LunarMonth = { month: number; isLeapMonth: boolean; dayCount: number };
+type LunarMonth = { month: number; isLeapMonth: boolean; dayCount: number };
 
 /** A leap month repeats the number of the month before it, so later months are numbered one lower. */
 function getMonthNumber(monthOffset: number, leapMonth: number): number {

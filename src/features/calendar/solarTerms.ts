@@ -7,7 +7,7 @@ import { MS_PER_DAY, MS_PER_MINUTE, MS_PER_SECOND } from './dates';
 export const SOLAR_TERM_COUNT = 24;
 export const LICHUN_TERM_INDEX = 2;
 /** The Chinese calendar assigns terms and new moons to dates in UTC+8. */
-export const CHINA_UTC_OFFSET_MIN = 480;
+const CHINA_UTC_OFFSET_MIN = 480;
 
 /** lunar-javascript counts days from noon of 2000-01-01 in UTC+8. */
 const SOLVER_EPOCH_MS = Date.UTC(2000, 0, 1, 12) - CHINA_UTC_OFFSET_MIN * MS_PER_MINUTE;
