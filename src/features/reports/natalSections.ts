@@ -26,7 +26,6 @@ type RoleAnalysis = {
   level: 'prominent' | 'quiet';
   effect: 'helpful' | 'taxing';
   termIds: TermId[];
-  effectTermId: TermId;
   values: Paragraph['values'];
 };
 
@@ -37,8 +36,11 @@ function analyzeRole(chart: Chart, role: ElementRole): RoleAnalysis {
   return {
     level: share > EVEN_ELEMENT_SHARE ? 'prominent' : 'quiet',
     effect: isFavorable ? 'helpful' : 'taxing',
-    termIds: [`role.${role}`, `element.${element}`],
-    effectTermId: isFavorable ? 'concept.favorable_element' : 'concept.unfavorable_element',
+    termIds: [
+      `role.${role}`,
+      isFavorable ? 'concept.favorable_element' : 'concept.unfavorable_element',
+      `element.${element}`,
+    ],
     values: { element: createTermValue(`element.${element}`), share: createShareValue(share) },
   };
 }
@@ -61,10 +63,10 @@ function describeRoleLevel(chart: Chart, role: 'output' | 'resource'): Passage {
 }
 
 function describeRoleEffect(chart: Chart, role: 'officer' | 'wealth'): Passage[] {
-  const { level, effect, termIds, effectTermId, values } = analyzeRole(chart, role);
+  const { level, effect, termIds, values } = analyzeRole(chart, role);
   return [
     createPassage(`natal.${role}.intro`, termIds, values),
-    createPassage(`natal.${role}.${level}.${effect}`, [effectTermId]),
+    createPassage(`natal.${role}.${level}.${effect}`, []),
   ];
 }
 
@@ -116,7 +118,7 @@ function composeCareer(chart: Chart): ReportSection {
   const [element] = chart.favorableElements;
   return createSection('career', [
     ...describeRoleEffect(chart, 'officer'),
-    createPassage(`natal.fields.${element}`, [`element.${element}`, 'concept.favorable_element']),
+    createPassage(`natal.fields.${element}`, ['concept.favorable_element', `element.${element}`]),
     ...describeStars(chart, ['travelling_horse']),
   ]);
 }

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/atoms/AppText';
 import { Badge } from '../../../components/atoms/Badge';
 import { Card } from '../../../components/atoms/Card';
 import { Row } from '../../../components/atoms/Stack';
 import type { ReportPeriod } from '../../../features/reports';
+import { spacing, useTheme } from '../../../theme';
 import { useParagraphFormatter } from '../useParagraphFormatter';
-import { InsetPanel } from './InsetPanel';
 import { ParagraphList } from './ParagraphList';
 import { CycleHeader, MonthHeader } from './PeriodHeaders';
 import { TermRow } from './TermRow';
@@ -16,6 +17,7 @@ type Props = { period: ReportPeriod; today: string };
 /** A luck cycle or a month of a report. */
 export function PeriodCard({ period, today }: Props): ReactElement {
   const { t } = useTranslation(['reports', 'chart']);
+  const { colors } = useTheme();
   const formatParagraph = useParagraphFormatter();
   const isCycle = period.kind === 'cycle';
   const { startDate, endDate } = isCycle ? period.luckCycle : period.fortune.month;
@@ -44,12 +46,14 @@ export function PeriodCard({ period, today }: Props): ReactElement {
         </AppText>
       </Row>
       <ParagraphList paragraphs={period.paragraphs} />
-      <InsetPanel>
+      <View style={[styles.question, { borderLeftColor: colors.secondary }]}>
         <AppText variant="bodySmall" color="onSurfaceVariant">
           {formatParagraph(period.question)}
         </AppText>
-      </InsetPanel>
+      </View>
       <TermRow termIds={period.termIds} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ question: { borderLeftWidth: 2, paddingLeft: spacing.sm } });

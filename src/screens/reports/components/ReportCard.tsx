@@ -13,7 +13,7 @@ import { BranchGlyph, StemGlyph } from '../../../components/molecules/PillarGlyp
 import { getYearPillar, type Pillar } from '../../../features/cycle';
 import { REPORT_PRICE_POINTS, type ReportSubject } from '../../../features/points';
 import type { Profile } from '../../../features/records';
-import { sealColors, spacing, useTheme } from '../../../theme';
+import { darkColors, sealColors, spacing } from '../../../theme';
 import { useReportAccess } from '../useReportAccess';
 import { useReportTitle } from '../useReportTitle';
 import { YearRange } from './YearRange';
@@ -23,7 +23,6 @@ type Props = { subject: ReportSubject; profile: Profile; dayPillar: Pillar };
 /** A report in the catalogue, with a book cover that shows the day pillar or the year's pillar. */
 export function ReportCard({ subject, profile, dayPillar }: Props): ReactElement {
   const { t } = useTranslation('reports');
-  const { colors } = useTheme();
   const navigation = useNavigation();
   const title = useReportTitle(subject);
   const { access, unlock } = useReportAccess(subject, profile);
@@ -33,7 +32,7 @@ export function ReportCard({ subject, profile, dayPillar }: Props): ReactElement
   return (
     <Card onPress={() => navigation.navigate('Report', subject)}>
       <Row gap="md">
-        <Stack aria-hidden gap="none" style={[styles.cover, { backgroundColor: colors.heroEnd }]}>
+        <Stack aria-hidden gap="none" style={styles.cover}>
           <HeroTheme>
             <StemGlyph stem={pillar.stem} size="medium" />
             <BranchGlyph branch={pillar.branch} size="medium" />
@@ -41,7 +40,6 @@ export function ReportCard({ subject, profile, dayPillar }: Props): ReactElement
         </Stack>
         <Stack gap="xxs" align="flex-start" isFlexible>
           <AppText variant="bodyStrong">{title}</AppText>
-          {subject.kind === 'annual' && <YearRange solarYear={subject.year} />}
           <Badge
             tone={status === 'unlocked' ? 'neutral' : 'gold'}
             label={t(`access.${status}`, { points: REPORT_PRICE_POINTS })}
@@ -52,12 +50,14 @@ export function ReportCard({ subject, profile, dayPillar }: Props): ReactElement
       <AppText variant="bodySmall" color="onSurfaceVariant">
         {t(`catalogue.${subject.kind}Summary`)}
       </AppText>
+      {subject.kind === 'annual' && <YearRange solarYear={subject.year} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   cover: {
+    backgroundColor: darkColors.surface,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xxs,
     borderRadius: spacing.xs,

@@ -54,12 +54,12 @@ function NatalCover({ birth, pillars }: Omit<Props, 'subject'>): ReactElement {
 function AnnualCover({ solarYear }: { solarYear: number }): ReactElement {
   const pillar = getYearPillar(solarYear);
   return (
-    <Row>
-      <Stack gap="xxs" isFlexible>
-        <PillarGlyphs pillar={pillar} size="pillar" />
-        <YearRange solarYear={solarYear} />
-      </Stack>
-      <ZodiacArtwork branch={pillar.branch} size={ARTWORK_SIZE} />
-    </Row>
+    <>
+      <Row justify="space-between">
+        <PillarGlyphs pillar={pillar} size="large" />
+        <ZodiacArtwork branch={pillar.branch} size={ARTWORK_SIZE} />
+      </Row>
+      <YearRange solarYear={solarYear} />
+    </>
   );
 }

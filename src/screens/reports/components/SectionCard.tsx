@@ -5,7 +5,6 @@ import { Card } from '../../../components/atoms/Card';
 import { Row, Stack } from '../../../components/atoms/Stack';
 import { ScoreBadge } from '../../../components/molecules/ScoreBadge';
 import type { ReportSection } from '../../../features/reports';
-import { InsetPanel } from './InsetPanel';
 import { ParagraphList } from './ParagraphList';
 import { TermRow } from './TermRow';
 
@@ -27,12 +26,12 @@ export function SectionCard({ section, chapterNumber }: Props): ReactElement {
         {section.score !== undefined && <ScoreBadge score={section.score} />}
       </Row>
       <ParagraphList paragraphs={section.paragraphs} />
-      <InsetPanel>
+      <Stack gap="xs">
         <AppText variant="captionStrong" color="onSurfaceVariant">
           {t('reader.features')}
         </AppText>
         <TermRow termIds={section.termIds} />
-      </InsetPanel>
+      </Stack>
     </Card>
   );
 }

@@ -33,7 +33,7 @@ export function UnlockControls({ accessState }: Props): ReactElement {
   if (missingPoints > 0) {
     return (
       <>
-        <AppText role="alert" variant="label" align="center">
+        <AppText role="alert" variant="label" color="secondary" align="center">
           {t('unlock.insufficient', { count: missingPoints })}
         </AppText>
         <Button
