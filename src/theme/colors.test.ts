@@ -10,6 +10,7 @@ const TEXT_PAIRS = [
     [`on${role}Container`, `${role.toLowerCase()}Container`],
   ]),
   ['onInverseSurface', 'inverseSurface'],
+  ['onSecondaryFixed', 'secondaryFixed'],
   ['onHeroVariant', 'heroEnd'],
 ];
 

@@ -22,7 +22,7 @@ type Props = {
 const VARIANT_COLORS: Record<Variant, { background?: ColorRole; foreground: ColorRole }> = {
   primary: { background: 'primary', foreground: 'onPrimary' },
   secondary: { background: 'surfaceContainerHighest', foreground: 'onSurface' },
-  gold: { background: 'secondaryContainer', foreground: 'onSecondaryContainer' },
+  gold: { background: 'secondaryFixed', foreground: 'onSecondaryFixed' },
   text: { foreground: 'primary' },
   danger: { background: 'error', foreground: 'onError' },
 };

@@ -1,11 +1,4 @@
-export {
-  getTermGlyph,
-  getTermGroup,
-  getTermId,
-  getTermKeys,
-  listTermIds,
-  TERM_GROUPS,
-} from './terms';
+export { getTermGlyph, getTermGroup, getTermId, getTermKeys } from './terms';
 export type { TermGroup, TermId, TermKey } from './terms';
 export { convertToTraditionalGlyphs } from './traditionalGlyphs';
 export { createTermSearch } from './search';
