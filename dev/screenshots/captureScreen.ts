@@ -1,10 +1,15 @@
-import type { Page } from '@playwright/test';
+import type { Page, ViewportSize } from '@playwright/test';
 import { findTextFaults } from './findTextFaults';
 
 const LAYOUT_DELAY_MS = 400;
 const MAX_HEIGHT = 2600;
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 export const LARGE_VIEWPORT = { width: 430, height: 932 };
+
+async function resizeViewport(page: Page, viewport: ViewportSize): Promise<void> {
+  await page.setViewportSize(viewport);
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+}
 
 /** Returns the height of the content that the tallest visible scroll view hides. */
 function measureOverflow(page: Page): Promise<number> {
@@ -29,7 +34,6 @@ export async function captureScreen(
   isFullOnly: boolean,
 ): Promise<void> {
   async function writeImage(suffix: string): Promise<void> {
-    await page.waitForTimeout(LAYOUT_DELAY_MS);
     await page.screenshot({
       path: `${pathPrefix}-${suffix}.png`,
       style: '#control-panel { display: none !important }',
@@ -39,17 +43,16 @@ export async function captureScreen(
   for (const colorScheme of isFullOnly ? [] : (['dark', 'light'] as const)) {
     await page.emulateMedia({ colorScheme });
     for (const viewport of [LARGE_VIEWPORT, SMALL_VIEWPORT]) {
-      await page.setViewportSize(viewport);
+      await resizeViewport(page, viewport);
       await writeImage(`${viewport.width}-${colorScheme}`);
     }
   }
-  await page.setViewportSize(SMALL_VIEWPORT);
-  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await resizeViewport(page, SMALL_VIEWPORT);
   const height = Math.min(MAX_HEIGHT, SMALL_VIEWPORT.height + (await measureOverflow(page)));
-  await page.setViewportSize({ ...SMALL_VIEWPORT, height });
+  await resizeViewport(page, { ...SMALL_VIEWPORT, height });
   await writeImage('320-full');
   for (const fault of new Set(await findTextFaults(page))) {
     console.warn(`${pathPrefix}: ${fault}`);
   }
-  await page.setViewportSize(LARGE_VIEWPORT);
+  await resizeViewport(page, LARGE_VIEWPORT);
 }
