@@ -13,7 +13,7 @@ const OUTPUT_DIRECTORY = path.join(__dirname, '../../src/assets/fonts');
 // prettier-ignore
 const TRADITIONAL_OVERRIDES: Record<string, string> = {
   干: '干', 丑: '丑', 斗: '斗', 后: '后', 才: '才', 面: '面', 冲: '沖', 历: '曆', 谷: '穀', 发: '髮',
-  采: '采', 咸: '咸',
+  采: '采', 咸: '咸', 凶: '凶',
 };
 
 function createTraditionalForms(glyphs: string[]): Record<string, string> {
