@@ -5,11 +5,18 @@ import { parseCodePoint, readUnihanField } from './unihan';
 const UNCONVERTED_CHARACTERS = '郁采里斗征咸丑于樑幺';
 
 const convertToTraditional = Converter({ from: 'cn', to: 'tw' });
+const convertFromJapanese = Converter({ from: 'jp', to: 'tw' });
+const mainlandIndexes = readUnihanField('OtherMappings', 'kTGH');
 const traditionalVariants = readUnihanField('Variants', 'kTraditionalVariant');
 const big5Codes = readUnihanField('OtherMappings', 'kBigFive');
 
 export function getDefaultForm(character: string): string {
-  return UNCONVERTED_CHARACTERS.includes(character) ? character : convertToTraditional(character);
+  if (UNCONVERTED_CHARACTERS.includes(character)) {
+    return character;
+  }
+  const form = convertToTraditional(character);
+  const isStandardInChinese = big5Codes.has(form) || mainlandIndexes.has(character);
+  return isStandardInChinese ? form : convertFromJapanese(form);
 }
 
 /** Returns the traditional forms of character, default first: 发 gives 發 and 髮. */

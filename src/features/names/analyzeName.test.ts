@@ -184,3 +184,11 @@ describe('unusual input', () => {
     );
   });
 });
+
+test.each([
+  ['沢', '澤', 17],
+  ['広', '廣', 15],
+  ['桜', '櫻', 21],
+])('the Japanese form %s is counted as %s', (typed, traditional, strokeCount) => {
+  expect(describeGivenCharacter(typed)).toMatchObject({ traditional, strokeCount });
+});

@@ -50,3 +50,7 @@ test('a mixed-script error lists each invalid character once', () => {
 test.each(['李 明', '一二三四五六', '李\u{2A6A5}'])('%s is accepted', text => {
   expect(validateNameInput(text)).toBeNull();
 });
+
+test('the iteration mark repeats the preceding character', () => {
+  expect(splitName('林奈々')).toEqual({ surname: '林', givenName: '奈奈' });
+});

@@ -16,9 +16,14 @@ const COMPOUND_SURNAME_LENGTH = 2;
 const IGNORED_CHARACTER =
   /[\s\u00b7\u2022\u2027\u30fb\u200b-\u200f\u202a-\u202e\u2060]|[\ufe00-\ufe0f]|[\u{e0100}-\u{e01ef}]/gu;
 
+/** An ideograph followed by the Japanese iteration mark, as in 佐々木. */
+const ITERATED_IDEOGRAPH = /([\u4e00-\u9fff])\u3005/g;
+
 /** Splits text into code points. NFKC maps look-alike radicals and compatibility forms to ideographs. */
 export function splitCharacters(text: string): string[] {
-  return [...text.normalize('NFKC').replace(IGNORED_CHARACTER, '')];
+  return [
+    ...text.normalize('NFKC').replace(IGNORED_CHARACTER, '').replace(ITERATED_IDEOGRAPH, '$1$1'),
+  ];
 }
 
 export function validateNameInput(text: string): NameInputError | null {
