@@ -1,12 +1,12 @@
 import { createContext, useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getTermGlyph, type TermId } from '../features/glossary';
-import { useGlyphConverter } from './useGlyphConverter';
+import { useDistinctGlyphs } from './useDistinctGlyphs';
 
 type Terms = {
   getTermName: (termId: TermId) => string;
   getTermDefinition: (termId: TermId) => string;
-  /** Returns null when the translated name already contains the glyph, as it often does in Chinese. */
+  /** Returns null when the translated name makes the glyph redundant, as in Chinese and Japanese. */
   getDistinctGlyph: (termId: TermId) => string | null;
   openTerm: (termId: TermId) => void;
 };
@@ -15,18 +15,15 @@ export const OpenTermContext = createContext<Terms['openTerm']>(() => {});
 
 export function useTerms(): Terms {
   const { t } = useTranslation('terms');
-  const convertGlyphs = useGlyphConverter();
+  const selectDistinctGlyphs = useDistinctGlyphs();
   const openTerm = useContext(OpenTermContext);
   return useMemo(
     () => ({
       getTermName: termId => t(`${termId}.name`),
       getTermDefinition: termId => t(`${termId}.definition`),
-      getDistinctGlyph: termId => {
-        const glyph = convertGlyphs(getTermGlyph(termId));
-        return t(`${termId}.name`).includes(glyph) ? null : glyph;
-      },
+      getDistinctGlyph: termId => selectDistinctGlyphs(getTermGlyph(termId), t(`${termId}.name`)),
       openTerm,
     }),
-    [t, convertGlyphs, openTerm],
+    [t, selectDistinctGlyphs, openTerm],
   );
 }

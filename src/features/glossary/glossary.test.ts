@@ -35,3 +35,7 @@ test('terms convert to traditional characters', () => {
 test('characters that are traditional in these terms are not converted', () => {
   expect(convertToTraditionalGlyphs('天干 丑 斗 乾 天后')).toBe('天干 丑 斗 乾 天后');
 });
+
+test('后 converts in the one term where it means "descendants"', () => {
+  expect(convertToTraditionalGlyphs('益后')).toBe('益後');
+});

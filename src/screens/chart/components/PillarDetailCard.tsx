@@ -12,7 +12,7 @@ import { Term } from '../../../components/molecules/Term';
 import type { PillarDetail } from '../../../features/chart';
 import { getBranchElement, getStemElement } from '../../../features/cycle';
 import { getTermId } from '../../../features/glossary';
-import { useGlyphConverter } from '../../../hooks/useGlyphConverter';
+import { useDistinctGlyphs } from '../../../hooks/useDistinctGlyphs';
 import { radius, spacing, useTheme } from '../../../theme';
 import { getTenGodTermId } from '../pillarLabels';
 import { DetailRow } from './DetailRow';
@@ -23,7 +23,7 @@ type Props = { detail: PillarDetail };
 export function PillarDetailCard({ detail }: Props): ReactElement {
   const { t } = useTranslation('chart');
   const { colors } = useTheme();
-  const convertGlyphs = useGlyphConverter();
+  const selectDistinctGlyphs = useDistinctGlyphs();
   const { pillar, naYin } = detail;
   const naYinName = t(`naYin.${naYin.key}`);
 
@@ -57,7 +57,7 @@ export function PillarDetailCard({ detail }: Props): ReactElement {
       </View>
       <DetailRow termId="concept.na_yin">
         <Row gap="xxs" justify="flex-end" canWrap style={styles.naYin}>
-          {!naYinName.includes(convertGlyphs(naYin.glyphs)) && (
+          {selectDistinctGlyphs(naYin.glyphs, naYinName) !== null && (
             <Glyph size="small" color="secondary">
               {naYin.glyphs}
             </Glyph>

@@ -5,9 +5,8 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../../../components/atoms/AppText';
 import { Glyph } from '../../../../components/atoms/Glyph';
 import { Row } from '../../../../components/atoms/Stack';
-import { useGlyphConverter } from '../../../../hooks/useGlyphConverter';
+import { useDistinctGlyphs } from '../../../../hooks/useDistinctGlyphs';
 import { radius, spacing, useTheme } from '../../../../theme';
-import { useAlmanacText } from '../../hooks/useAlmanacText';
 
 type Props = { entries: { glyph: string; name: string }[] };
 
@@ -15,8 +14,7 @@ type Props = { entries: { glyph: string; name: string }[] };
 export function EntryTags({ entries }: Props): ReactElement {
   const { t } = useTranslation('almanac');
   const { colors } = useTheme();
-  const { isChinese } = useAlmanacText();
-  const convertGlyphs = useGlyphConverter();
+  const selectDistinctGlyphs = useDistinctGlyphs();
   if (entries.length === 0) {
     return <AppText color="onSurfaceVariant">{t('day.emptyList')}</AppText>;
   }
@@ -24,7 +22,7 @@ export function EntryTags({ entries }: Props): ReactElement {
     <Row gap="xxs" canWrap>
       {entries.map(({ glyph, name }) => (
         <Row key={glyph} gap="xxs" style={[styles.tag, { backgroundColor: colors.surface }]}>
-          {!isChinese && !name.includes(convertGlyphs(glyph)) && (
+          {selectDistinctGlyphs(glyph, name) !== null && (
             <Glyph aria-hidden size="caption" color="secondary">
               {glyph}
             </Glyph>
