@@ -1,10 +1,7 @@
 /** Writes src/data/zodiacArtwork.json: one SVG document for each zodiac animal, from Noto Emoji. */
-import { writeFileSync } from 'node:fs';
-import path from 'node:path';
-
 import { icons as iconSet } from '@iconify-json/noto';
-
-const OUTPUT_PATH = path.join(__dirname, '../../src/data/zodiacArtwork.json');
+import { buildSvgDocument } from './buildSvgDocument';
+import { writeTable } from './writeTable';
 
 const ICON_NAMES = [
   'rat',
@@ -25,10 +22,7 @@ const ICON_NAMES = [
   'boar',
 ];
 
-function buildSvgDocument(iconName: string): string {
-  const viewBox = `0 0 ${iconSet.width} ${iconSet.height}`;
-  return `<svg viewBox="${viewBox}">${iconSet.icons[iconName].body}</svg>`;
-}
-
-const documentsByName = Object.fromEntries(ICON_NAMES.map(name => [name, buildSvgDocument(name)]));
-writeFileSync(OUTPUT_PATH, `${JSON.stringify(documentsByName, null, 2)}\n`);
+writeTable(
+  'zodiacArtwork.json',
+  Object.fromEntries(ICON_NAMES.map(name => [name, buildSvgDocument(iconSet, name)])),
+);

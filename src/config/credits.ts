@@ -12,5 +12,5 @@ export const CREDITS = {
   models: 'MediaPipe, LiteRT (Apache-2.0)',
   faces: 'Face Research Lab London Set, DeBruine & Jones (CC BY 4.0)',
   fonts: 'Manrope, Noto Serif SC (SIL OFL 1.1)',
-  artwork: 'Noto Emoji (Apache-2.0), Lucide (ISC)',
+  artwork: 'Noto Emoji (Apache-2.0), Lucide (ISC), SVG Logos (CC0)',
 } as const;

@@ -5,7 +5,7 @@ import type {
 } from '../../src/services/identity';
 
 /** Issues unsigned JSON claims as the ID token. The Auth emulator accepts them; production does not. */
-export class FakeIdentityProvider implements IdentityProvider {
+class FakeIdentityProvider implements IdentityProvider {
   outcome: 'success' | 'cancelled' | 'failed' = 'success';
 
   constructor(public email: string) {}

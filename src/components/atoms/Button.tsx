@@ -1,12 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { radius, sizes, spacing, useTheme, type ColorRole } from '../../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-type Variant = 'primary' | 'secondary' | 'gold' | 'text' | 'danger';
+type Variant = 'primary' | 'secondary' | 'outlined' | 'gold' | 'text' | 'danger';
 
 type Props = {
   label: string;
@@ -14,6 +14,8 @@ type Props = {
   variant?: Variant;
   size?: 'medium' | 'large';
   icon?: LucideIcon;
+  /** Artwork that replaces icon. */
+  leading?: ReactNode;
   isDisabled?: boolean;
   isLoading?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -22,6 +24,7 @@ type Props = {
 const VARIANT_COLORS: Record<Variant, { background?: ColorRole; foreground: ColorRole }> = {
   primary: { background: 'primary', foreground: 'onPrimary' },
   secondary: { background: 'surfaceContainerHighest', foreground: 'onSurface' },
+  outlined: { background: 'surfaceBright', foreground: 'onSurface' },
   gold: { background: 'secondaryFixed', foreground: 'onSecondaryFixed' },
   text: { foreground: 'primary' },
   danger: { background: 'error', foreground: 'onError' },
@@ -35,6 +38,7 @@ export function Button({
   variant = 'primary',
   size = 'large',
   icon,
+  leading,
   isDisabled = false,
   isLoading = false,
   style,
@@ -50,11 +54,12 @@ export function Button({
       style={[
         styles.button,
         { minHeight: HEIGHTS[size], backgroundColor: background && colors[background] },
+        variant === 'outlined' && { borderWidth: 1, borderColor: colors.outline },
         style,
       ]}
     >
       {isLoading && <ActivityIndicator color={colors[foreground]} />}
-      {icon && !isLoading && <Icon icon={icon} color={foreground} />}
+      {!isLoading && (icon ? <Icon icon={icon} color={foreground} /> : leading)}
       <AppText
         variant={size === 'large' ? 'bodyStrong' : 'label'}
         color={foreground}

@@ -13,6 +13,7 @@ import { useDataController } from '../../hooks/useDataStores';
 import { useServices } from '../../hooks/useServices';
 import type { IdentityProviderName } from '../../services/identity';
 import { CredentialFields } from './components/CredentialFields';
+import { ProviderLogo } from './components/ProviderLogo';
 import { useSignInForm, type SignInInput } from './useSignInForm';
 
 type Props = SignInInput & { onChangeMode: (mode: SignInMode) => void };
@@ -62,7 +63,8 @@ export function SignInScreen({ onChangeMode, ...input }: Props): ReactElement {
       {providerNames.map(name => (
         <Button
           key={name}
-          variant="secondary"
+          variant="outlined"
+          leading={<ProviderLogo name={name} />}
           label={t(`signIn.${name}`)}
           isLoading={pendingMethod === name}
           isDisabled={isBusy}
