@@ -31,10 +31,18 @@ export function AppText({
     variant,
     isUserText ? { ...script, usesSystemFont: true } : script,
   );
+  // iOS scales only the font size. A fixed lineHeight that exceeds the frame by a rounding error
+  // would shrink the text to 4 points.
+  const lineHeight = textProps.adjustsFontSizeToFit ? undefined : textStyle.lineHeight;
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
-      style={[styles.text, textStyle, { color: colors[color], textAlign: align }, style]}
+      style={[
+        styles.text,
+        textStyle,
+        { lineHeight, color: colors[color], textAlign: align },
+        style,
+      ]}
       {...textProps}
     />
   );

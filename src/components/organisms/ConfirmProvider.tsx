@@ -1,6 +1,6 @@
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, Modal, ScrollView, StyleSheet } from 'react-native';
 import { ConfirmContext, type Confirmation } from '../../hooks/useConfirm';
 import { spacing, useTheme } from '../../theme';
 import { AppText } from '../atoms/AppText';
@@ -15,11 +15,11 @@ export function ConfirmProvider({ children }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [pending, setPending] = useState<PendingConfirmation | null>(null);
-  const requestConfirmation = useCallback(
-    (confirmation: Confirmation) =>
-      new Promise<boolean>(resolve => setPending({ ...confirmation, resolve })),
-    [],
-  );
+  const requestConfirmation = useCallback((confirmation: Confirmation) => {
+    // While an input has focus, the dialog's ScrollView consumes the first tap on a button.
+    Keyboard.dismiss();
+    return new Promise<boolean>(resolve => setPending({ ...confirmation, resolve }));
+  }, []);
 
   function closeDialog(isConfirmed: boolean): void {
     pending?.resolve(isConfirmed);
