@@ -1,34 +1,18 @@
-import { FieldValue, getFirestore, Timestamp } from 'firebase-admin/firestore';
-import { createSeededAccount, SEED_PROFILE } from '../../dev/seedAccount';
-import { getUserCollection } from '../../functions/src/documents';
-import { FIELD_LIMITS } from '../../src/features/records';
+import { createSeededAccount } from '../../dev/seedAccount';
+import {
+  CASTING_COUNT,
+  LEDGER_ENTRY_COUNT,
+  PERSON_COUNT,
+  seedLargeAccount,
+} from '../../dev/seedLargeAccount';
 import { exportAccountData } from '../../src/store/exportAccountData';
-import { CASTING } from './records';
 import { signInOnNewDevice } from './TestDevice';
-
-const PERSON_COUNT = 200;
-const CASTING_COUNT = 2_000;
-const LEDGER_ENTRY_COUNT = 5_000;
 
 let account;
 
-/** One batch gives every document the same updatedAt, so paging must also order by ID. */
-async function seedDocuments(collectionName, count, fields) {
-  const batch = getFirestore().batch();
-  for (let index = 0; index < count; index += 1) {
-    const reference = getUserCollection(account.uid, collectionName).doc(`seeded-${index}`);
-    batch.set(reference, { ...fields, updatedAt: FieldValue.serverTimestamp() });
-  }
-  await batch.commit();
-}
-
 beforeAll(async () => {
   account = await createSeededAccount({ hasProfile: false });
-  const createdAt = Timestamp.now();
-  const question = '问'.repeat(FIELD_LIMITS.castingQuestion);
-  await seedDocuments('profiles', PERSON_COUNT, SEED_PROFILE);
-  await seedDocuments('castings', CASTING_COUNT, { ...CASTING, question, createdAt });
-  await seedDocuments('pointEntries', LEDGER_ENTRY_COUNT, { delta: 20, reason: 'ad', createdAt });
+  await seedLargeAccount(account.uid);
 });
 
 test('a large account is stored whole in values below 1 MB', async () => {
