@@ -1,3 +1,5 @@
+const { readdirSync } = require('node:fs');
+const path = require('node:path');
 const js = require('@eslint/js');
 const reactHooks = require('eslint-plugin-react-hooks');
 const globals = require('globals');
@@ -9,6 +11,8 @@ const LAYERS = [
   'app', 'navigation', 'screens', 'components', 'hooks', 'store', 'native', 'services',
   'features', 'data', 'i18n', 'theme', 'config',
 ];
+
+const SCREEN_AREAS = readdirSync(path.join(__dirname, 'src/screens'));
 
 const NATIVE_ONLY_PACKAGES = [
   '@invertase/react-native-apple-authentication',
@@ -51,6 +55,12 @@ function getRestrictedImports(layer) {
     patterns.push({
       group: [...NATIVE_ONLY_PACKAGES, '../**/native/*'],
       message: 'Native capabilities are injected through useServices().',
+    });
+  }
+  if (layer === 'screens') {
+    patterns.push({
+      regex: `^(\\.\\./)+(screens|${SCREEN_AREAS.join('|')})/`,
+      message: 'An area does not import from another. Move the module to components/ or hooks/.',
     });
   }
   if (layer === 'features') {

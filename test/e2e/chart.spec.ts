@@ -7,6 +7,9 @@ test('the chart leads to its derivation, details and luck timeline', async ({ ap
 
   await app.pressText('12:00 by the clock is 10:41 by the sun');
   await expect(app.getText('UTC+8')).toBeVisible();
+  await app.pressControl(app.t('terms:concept.true_solar_time.name'));
+  await expect(app.getText(app.t('terms:concept.true_solar_time.definition'))).toBeVisible();
+  await app.closeSheet();
   await app.closeSheet();
 
   await app.pressText(app.t('chart:detail.title'));

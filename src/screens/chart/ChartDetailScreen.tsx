@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/atoms/Card';
 import { SectionTitle } from '../../components/molecules/SectionTitle';
+import { UnknownTimeNotice } from '../../components/organisms/chart/UnknownTimeNotice';
 import { Screen } from '../../components/organisms/Screen';
 import { findPillarRelations, listPillarDetails } from '../../features/chart';
 import type { Profile } from '../../features/records';
@@ -11,7 +12,6 @@ import { useChart } from '../../hooks/useChart';
 import { useChartProfile } from '../../hooks/useChartProfile';
 import { PillarDetailCard } from './components/PillarDetailCard';
 import { RelationDiagram } from './components/RelationDiagram';
-import { UnknownTimeNotice } from './components/UnknownTimeNotice';
 
 type Props = StaticScreenProps<{ profileId: string }>;
 

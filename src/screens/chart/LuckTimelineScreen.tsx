@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/atoms/AppText';
 import { Notice } from '../../components/molecules/Notice';
+import { UnknownTimeNotice } from '../../components/organisms/chart/UnknownTimeNotice';
 import { Screen } from '../../components/organisms/Screen';
 import { splitDate } from '../../features/calendar';
 import { findLuckCycle, listSolarYears } from '../../features/chart';
@@ -14,7 +15,6 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 import { PeriodPicker, type PeriodOption } from './components/PeriodPicker';
 import { TransitCard } from './components/TransitCard';
-import { UnknownTimeNotice } from './components/UnknownTimeNotice';
 import { YearTimeline } from './components/YearTimeline';
 
 type Props = StaticScreenProps<{ profileId: string; cycleIndex?: number }>;

@@ -20,7 +20,7 @@ import { useSelfProfile } from '../../hooks/useSelfProfile';
 import { selectChosenFacing } from '../../store/compassStore';
 import { ArView } from './components/ar/ArView';
 import { Luopan } from './components/dial/Luopan';
-import { GuideSheet } from './components/guide/GuideSheet';
+import { GuideSheet } from './components/GuideSheet';
 import { KuaDirectionsCard } from './components/KuaDirectionsCard';
 import { ReadingCard } from './components/ReadingCard';
 import { StatusNotice } from './components/StatusNotice';

@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Disclaimer } from '../../components/molecules/Disclaimer';
 import { EmptyState } from '../../components/molecules/EmptyState';
+import { CastingHero } from '../../components/organisms/CastingHero';
 import { Screen } from '../../components/organisms/Screen';
 import { resolveCasting } from '../../features/iching';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { getLocalDate } from '../../services/device';
-import { CastingHero } from './components/CastingHero';
 import { CastingReading } from './components/CastingReading';
 import { DeleteCastingButton } from './components/DeleteCastingButton';
 

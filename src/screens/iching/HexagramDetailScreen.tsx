@@ -2,10 +2,10 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HeroCard } from '../../components/molecules/HeroCard';
+import { HexagramEmblem } from '../../components/molecules/HexagramEmblem';
 import { SectionTitle } from '../../components/molecules/SectionTitle';
 import { Screen } from '../../components/organisms/Screen';
 import { useHexagramTexts } from '../../hooks/useHexagramTexts';
-import { HexagramEmblem } from './components/HexagramEmblem';
 import { PassageCard } from './components/PassageCard';
 import { TrigramsCard } from './components/TrigramsCard';
 

@@ -9,12 +9,12 @@ import { Glyph } from '../../../components/atoms/Glyph';
 import { Row } from '../../../components/atoms/Stack';
 import { BranchGlyph, PillarGlyphs } from '../../../components/molecules/PillarGlyphs';
 import { Term } from '../../../components/molecules/Term';
+import { getTenGodTermId } from '../../../components/organisms/chart/pillarLabels';
 import type { PillarDetail } from '../../../features/chart';
 import { getBranchElement, getStemElement } from '../../../features/cycle';
 import { getTermId } from '../../../features/glossary';
 import { useDistinctGlyphs } from '../../../hooks/useDistinctGlyphs';
 import { radius, spacing, useTheme } from '../../../theme';
-import { getTenGodTermId } from '../pillarLabels';
 import { DetailRow } from './DetailRow';
 import { StarList } from './StarList';
 

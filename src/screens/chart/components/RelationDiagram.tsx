@@ -6,14 +6,14 @@ import { AppText } from '../../../components/atoms/AppText';
 import { Glyph } from '../../../components/atoms/Glyph';
 import { Row, Stack } from '../../../components/atoms/Stack';
 import { BranchGlyph, StemGlyph } from '../../../components/molecules/PillarGlyphs';
+import { ColumnHighlight } from '../../../components/organisms/chart/ColumnHighlight';
+import { COLUMN_LABEL_PROPS } from '../../../components/organisms/chart/pillarLabels';
 import { PILLAR_POSITIONS, type PillarRelation } from '../../../features/chart';
 import type { Pillar } from '../../../features/cycle';
 import { getTermGlyph } from '../../../features/glossary';
 import { useTerms } from '../../../hooks/useTerms';
 import { spacing } from '../../../theme';
-import { COLUMN_LABEL_PROPS } from '../pillarLabels';
 import type { TransitPeriod } from '../transitPeriods';
-import { ColumnHighlight } from './ColumnHighlight';
 import { RelationLine } from './RelationLine';
 
 type Props = {

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/atoms/AppText';
 import { Card } from '../../../components/atoms/Card';
 import { Row, Stack } from '../../../components/atoms/Stack';
+import { CalibrationDrawing } from '../../../components/organisms/luopan/guideDrawings';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useIsCompact } from '../../../hooks/useIsCompact';
-import { CalibrationDrawing } from './guide/drawings';
 
 export function CalibrationPrompt(): ReactElement {
   const { t } = useTranslation('compass');

@@ -10,9 +10,9 @@ import { SectionTitle } from '../../../components/molecules/SectionTitle';
 import { Term } from '../../../components/molecules/Term';
 import { listKuaDirections } from '../../../features/chart';
 import { findMountain } from '../../../features/compass';
+import { useCompassLabels } from '../../../hooks/useCompassLabels';
 import type { CompassStore } from '../../../store/compassStore';
 import { radius, spacing, useTheme } from '../../../theme';
-import { useCompassLabels } from '../hooks/useCompassLabels';
 
 type Props = { store: CompassStore; kuaNumber: number };
 

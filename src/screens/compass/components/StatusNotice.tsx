@@ -5,12 +5,12 @@ import { useStore } from 'zustand';
 import type { Tone } from '../../../components/atoms/tones';
 import { Notice } from '../../../components/molecules/Notice';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useCompassLabels } from '../../../hooks/useCompassLabels';
 import {
   selectReadingStatus,
   type CompassStore,
   type ReadingStatus,
 } from '../../../store/compassStore';
-import { useCompassLabels } from '../hooks/useCompassLabels';
 import { CalibrationPrompt } from './CalibrationPrompt';
 
 type Props = { store: CompassStore };

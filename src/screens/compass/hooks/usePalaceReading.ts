@@ -9,8 +9,8 @@ import {
   type PalaceTheme,
   type Star,
 } from '../../../features/flyingStars';
-import { useCompassLabels } from './useCompassLabels';
-import { useStarTiming } from './useStarTiming';
+import { useCompassLabels } from '../../../hooks/useCompassLabels';
+import { useStarTiming } from '../../../hooks/useStarTiming';
 
 export type PalaceReading = {
   stars: PalaceStars & { annualStar: Star };

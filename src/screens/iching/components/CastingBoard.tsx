@@ -16,7 +16,7 @@ import {
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useHexagramTexts } from '../../../hooks/useHexagramTexts';
 import { useIsCompact } from '../../../hooks/useIsCompact';
-import { useLineNames } from '../useLineNames';
+import { useLineNames } from '../../../hooks/useLineNames';
 import { Coin } from './Coin';
 
 type Props = {

@@ -18,7 +18,7 @@ type Props = {
 };
 
 const HALF_TURN_COUNT = 4;
-const LIFT_RATIO = 0.3;
+const ELEVATION_RATIO = 0.3;
 /** A disc with a square hole, in a 100 x 100 viewBox. */
 const COIN_PATH = 'M50 0a50 50 0 1 0 0 100a50 50 0 1 0 0 -100zM41 41h18v18h-18z';
 const INSCRIPTION_HEIGHT = 22;
@@ -39,7 +39,7 @@ export function Coin({ face, size, isTossed, delayMs }: Props): ReactElement {
   }, [progress, delayMs]);
   const flipStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateY: -Math.sin(progress.get() * Math.PI) * size * LIFT_RATIO },
+      { translateY: -Math.sin(progress.get() * Math.PI) * size * ELEVATION_RATIO },
       { scaleY: Math.cos(progress.get() * Math.PI * HALF_TURN_COUNT) },
     ],
   }));

@@ -6,9 +6,9 @@ import { Badge } from '../../../components/atoms/Badge';
 import { Card } from '../../../components/atoms/Card';
 import { Glyph } from '../../../components/atoms/Glyph';
 import { Row, Stack } from '../../../components/atoms/Stack';
+import { CharacterTile } from '../../../components/molecules/CharacterTile';
 import { ChipGroup } from '../../../components/molecules/ChipGroup';
 import type { NameCharacter } from '../../../features/names';
-import { CharacterTile } from './CharacterTile';
 import { ElementLabel } from './ElementLabel';
 
 type Props = { character: NameCharacter; onSelectForm: (form: string) => void };

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Glyph } from '../../../components/atoms/Glyph';
 import { Row, Stack } from '../../../components/atoms/Stack';
+import { CharacterTile } from '../../../components/molecules/CharacterTile';
 import { HeroCard } from '../../../components/molecules/HeroCard';
 import type { NameAnalysis } from '../../../features/names';
-import { CharacterTile } from './CharacterTile';
 
 type Props = { analyses: NameAnalysis[] };
 

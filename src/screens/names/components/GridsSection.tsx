@@ -6,6 +6,7 @@ import { Card } from '../../../components/atoms/Card';
 import { Row, Stack } from '../../../components/atoms/Stack';
 import { Notice } from '../../../components/molecules/Notice';
 import { Term } from '../../../components/molecules/Term';
+import { GridDiagram } from '../../../components/organisms/GridDiagram';
 import {
   getNumberElement,
   GRID_KEYS,
@@ -16,7 +17,6 @@ import {
 import { sizes, spacing } from '../../../theme';
 import { useNumberTexts } from '../hooks/useNumberTexts';
 import { ElementLabel } from './ElementLabel';
-import { GridDiagram } from './GridDiagram';
 import { RatingBadge } from './RatingBadge';
 
 type Props = { analysis: NameAnalysis; grids: Grids };

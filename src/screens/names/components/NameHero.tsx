@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/atoms/AppText';
 import { Glyph } from '../../../components/atoms/Glyph';
 import { Row, Stack } from '../../../components/atoms/Stack';
+import { CharacterTile } from '../../../components/molecules/CharacterTile';
 import { HeroCard } from '../../../components/molecules/HeroCard';
 import type { NameAnalysis } from '../../../features/names';
 import { useTerms } from '../../../hooks/useTerms';
 import { useNumberTexts } from '../hooks/useNumberTexts';
-import { CharacterTile } from './CharacterTile';
 
 type Props = { analysis: NameAnalysis };
 

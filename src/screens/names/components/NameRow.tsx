@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CharacterTile } from '../../../components/molecules/CharacterTile';
 import { ListRow } from '../../../components/molecules/ListRow';
 import { DeleteReadingButton } from '../../../components/organisms/DeleteReadingButton';
 import { analyzeName, getReadingName } from '../../../features/names';
 import type { Reading } from '../../../features/records';
 import { useNumberTexts } from '../hooks/useNumberTexts';
-import { CharacterTile } from './CharacterTile';
 
 type Props = { reading: Reading; onPress: () => void };
 

@@ -75,6 +75,11 @@ export function DateFields({ form }: Props): ReactElement {
           {t('date.gregorianDate', { date: formatDate(validation.birthDate) })}
         </AppText>
       )}
+      {isLunar && (
+        <AppText variant="caption" color="onSurfaceVariant">
+          {t('date.lunarHint')}
+        </AppText>
+      )}
       <DatePicker
         isOpen={isPickerOpen}
         date={validation.birthDate ?? DEFAULT_PICKER_DATE}

@@ -5,11 +5,11 @@ import { useStore } from 'zustand';
 import { AppText } from '../../../../components/atoms/AppText';
 import { HeroTheme } from '../../../../components/atoms/HeroTheme';
 import { Stack } from '../../../../components/atoms/Stack';
+import { DialPointer } from '../../../../components/organisms/luopan/DialPointer';
 import { findMountain, roundHeading } from '../../../../features/compass';
+import { useCompassLabels } from '../../../../hooks/useCompassLabels';
 import type { CompassStore } from '../../../../store/compassStore';
 import { radius, spacing, useTheme } from '../../../../theme';
-import { useCompassLabels } from '../../hooks/useCompassLabels';
-import { DialPointer } from '../dial/DialPointer';
 import { MarkerStrip } from './MarkerStrip';
 
 type Props = { store: CompassStore; previewHeight: number };

@@ -14,10 +14,10 @@ import {
   type Mountain,
 } from '../../../../features/compass';
 import { getTermGlyph } from '../../../../features/glossary';
+import { useCompassLabels } from '../../../../hooks/useCompassLabels';
 import type { CompassState, CompassStore } from '../../../../store/compassStore';
 import { radius, spacing, useTheme } from '../../../../theme';
 import { useAnimatedAngle } from '../../hooks/useAnimatedAngle';
-import { useCompassLabels } from '../../hooks/useCompassLabels';
 
 type Props = { store: CompassStore; previewHeight: number };
 

@@ -7,8 +7,8 @@ import { Row, Stack } from '../../../../components/atoms/Stack';
 import type { Direction } from '../../../../features/compass';
 import { computeFlyingStarChart } from '../../../../features/flyingStars';
 import type { Home } from '../../../../features/records';
+import { useCompassLabels } from '../../../../hooks/useCompassLabels';
 import { useIsCompact } from '../../../../hooks/useIsCompact';
-import { useCompassLabels } from '../../hooks/useCompassLabels';
 import { usePalaceReading } from '../../hooks/usePalaceReading';
 import { StarNumbers } from '../stars/StarNumbers';
 

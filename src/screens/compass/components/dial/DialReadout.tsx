@@ -4,10 +4,10 @@ import { useStore } from 'zustand';
 
 import { AppText } from '../../../../components/atoms/AppText';
 import { findMountain } from '../../../../features/compass';
+import { useCompassLabels } from '../../../../hooks/useCompassLabels';
 import { useIsCompact } from '../../../../hooks/useIsCompact';
 import { selectDisplayedHeading, type CompassStore } from '../../../../store/compassStore';
 import { radius, useTheme } from '../../../../theme';
-import { useCompassLabels } from '../../hooks/useCompassLabels';
 
 type Props = { store: CompassStore; size: number };
 

@@ -5,10 +5,10 @@ import { useStore } from 'zustand';
 
 import { HeroTheme } from '../../../../components/atoms/HeroTheme';
 import { IconBadge } from '../../../../components/atoms/IconBadge';
+import { RING_RADII } from '../../../../components/organisms/luopan/dialGeometry';
+import { DialPointer } from '../../../../components/organisms/luopan/DialPointer';
 import type { CompassStore } from '../../../../store/compassStore';
 import { SCREEN_GUTTER } from '../../../../theme';
-import { RING_RADII } from './dialGeometry';
-import { DialPointer } from './DialPointer';
 import { DialReadout } from './DialReadout';
 import { LevelIndicator } from './LevelIndicator';
 import { RotatingDial } from './RotatingDial';

@@ -5,12 +5,12 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
+import { DialFace } from '../../../../components/organisms/luopan/DialFace';
+import { getPointAngleDegrees } from '../../../../components/organisms/luopan/dialGeometry';
 import { roundHeading } from '../../../../features/compass';
 import type { CompassState, CompassStore } from '../../../../store/compassStore';
 import { radius, useTheme } from '../../../../theme';
 import { useAnimatedAngle } from '../../hooks/useAnimatedAngle';
-import { DialFace } from './DialFace';
-import { getPointAngleDegrees } from './dialGeometry';
 
 type Props = { store: CompassStore; size: number; kuaNumber: number };
 

@@ -16,7 +16,7 @@ import {
   type ResolvedHome,
   type RoomPalaces,
 } from '../../../../features/flyingStars';
-import { useCompassLabels } from '../../hooks/useCompassLabels';
+import { useCompassLabels } from '../../../../hooks/useCompassLabels';
 import { ChartSummary } from './ChartSummary';
 import { PalaceGrid } from './PalaceGrid';
 import { RoomList } from './RoomList';

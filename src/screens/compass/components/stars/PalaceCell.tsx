@@ -13,8 +13,8 @@ import type {
   RoomPalaces,
 } from '../../../../features/flyingStars';
 import { ROOM_KINDS } from '../../../../features/records';
+import { useCompassLabels } from '../../../../hooks/useCompassLabels';
 import { radius, spacing, useTheme, type ColorRole } from '../../../../theme';
-import { useCompassLabels } from '../../hooks/useCompassLabels';
 import { usePalaceReading } from '../../hooks/usePalaceReading';
 import { ROOM_ICONS } from './roomIcons';
 import { StarNumbers } from './StarNumbers';

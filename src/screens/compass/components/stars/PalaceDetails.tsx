@@ -8,6 +8,7 @@ import { Card } from '../../../../components/atoms/Card';
 import { Row, Stack } from '../../../../components/atoms/Stack';
 import { Notice } from '../../../../components/molecules/Notice';
 import { SectionTitle } from '../../../../components/molecules/SectionTitle';
+import { Term } from '../../../../components/molecules/Term';
 import {
   isAdverseStar,
   isTimelyStar,
@@ -15,17 +16,15 @@ import {
   type FlyingStarChart,
   type Palace,
 } from '../../../../features/flyingStars';
-import { useTerms } from '../../../../hooks/useTerms';
+import { useStarTiming } from '../../../../hooks/useStarTiming';
 import { spacing } from '../../../../theme';
 import { usePalaceReading } from '../../hooks/usePalaceReading';
-import { useStarTiming } from '../../hooks/useStarTiming';
 import { STAR_ROLES } from './starRoles';
 
 type Props = { chart: FlyingStarChart; palace: Palace };
 
 export function PalaceDetails({ chart, palace }: Props): ReactElement {
   const { t } = useTranslation('compass');
-  const { getTermName } = useTerms();
   const { currentPeriod } = useStarTiming();
   const { stars, theme } = usePalaceReading(chart, palace);
 
@@ -45,13 +44,13 @@ export function PalaceDetails({ chart, palace }: Props): ReactElement {
       </Card>
       <Card>
         {STAR_ROLES.map(({ key, termId, color, isMain }) => (
-          <Row key={key} accessible>
+          <Row key={key}>
             <AppText variant="compactTitle" color={color} align="center" style={styles.number}>
               {stars[key]}
             </AppText>
             <Stack gap="none" isFlexible>
               <Row gap="xs" canWrap>
-                <AppText variant="label">{getTermName(termId)}</AppText>
+                <Term id={termId} />
                 {isMain && isTimelyStar(stars[key], currentPeriod) && (
                   <Badge label={t('palace.timely')} tone="gold" />
                 )}

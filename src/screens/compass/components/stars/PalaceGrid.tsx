@@ -12,9 +12,9 @@ import {
   type Palace,
   type RoomPalaces,
 } from '../../../../features/flyingStars';
+import { useCompassLabels } from '../../../../hooks/useCompassLabels';
 import { useIsCompact } from '../../../../hooks/useIsCompact';
 import { useTerms } from '../../../../hooks/useTerms';
-import { useCompassLabels } from '../../hooks/useCompassLabels';
 import { PalaceCell } from './PalaceCell';
 import { PalaceDetails } from './PalaceDetails';
 import { RoomPicker } from './RoomPicker';

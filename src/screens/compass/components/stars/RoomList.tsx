@@ -11,8 +11,8 @@ import {
   type RoomPalaces,
 } from '../../../../features/flyingStars';
 import { ROOM_KINDS, type RoomKind } from '../../../../features/records';
-import { useCompassLabels } from '../../hooks/useCompassLabels';
-import { useStarTiming } from '../../hooks/useStarTiming';
+import { useCompassLabels } from '../../../../hooks/useCompassLabels';
+import { useStarTiming } from '../../../../hooks/useStarTiming';
 import { ROOM_ICONS } from './roomIcons';
 
 type Props = { chart: FlyingStarChart; rooms: RoomPalaces };

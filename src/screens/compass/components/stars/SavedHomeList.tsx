@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../../components/molecules/ListRow';
 import { SectionTitle } from '../../../../components/molecules/SectionTitle';
 import { findMountain } from '../../../../features/compass';
-import { useCompassLabels } from '../../hooks/useCompassLabels';
+import { useCompassLabels } from '../../../../hooks/useCompassLabels';
 import { useSortedHomes } from '../../hooks/useSortedHomes';
 
 export function SavedHomeList(): ReactElement | null {

@@ -6,7 +6,7 @@ import { AppText } from '../../../../components/atoms/AppText';
 import { Card } from '../../../../components/atoms/Card';
 import { Row } from '../../../../components/atoms/Stack';
 import { Term } from '../../../../components/molecules/Term';
-import { useStarTiming } from '../../hooks/useStarTiming';
+import { useStarTiming } from '../../../../hooks/useStarTiming';
 import { STAR_ROLES } from './starRoles';
 
 export function StarLegend(): ReactElement {

@@ -21,7 +21,7 @@ type ConnectorProps = LineStyle & {
   /** The gap left at each end. */
   inset?: number;
   /** The sideways offset of the line's midpoint. */
-  bend?: number;
+  curveOffset?: number;
   hasHead?: boolean;
 };
 
@@ -29,7 +29,7 @@ export function Connector({
   from,
   to,
   inset = 0,
-  bend = 0,
+  curveOffset = 0,
   hasHead = false,
   color,
   dashArray,
@@ -37,7 +37,7 @@ export function Connector({
   const { colors } = useTheme();
   const length = Math.hypot(to.x - from.x, to.y - from.y);
   const end = length - inset;
-  const control = { x: length / 2, y: 2 * bend };
+  const control = { x: length / 2, y: 2 * curveOffset };
   const headDegrees = convertToDegrees(Math.atan2(-control.y, end - control.x));
   const degrees = convertToDegrees(Math.atan2(to.y - from.y, to.x - from.x));
   return (

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { AppText } from '../../../../components/atoms/AppText';
 import { Glyph } from '../../../../components/atoms/Glyph';
+import { COLUMN_LABEL_PROPS } from '../../../../components/organisms/chart/pillarLabels';
 import { getTermGlyph, type TermId } from '../../../../features/glossary';
 import { useTerms } from '../../../../hooks/useTerms';
 import type { ColorRole } from '../../../../theme';
-import { COLUMN_LABEL_PROPS } from '../../../chart/pillarLabels';
 
 type Props = { color?: ColorRole };
 

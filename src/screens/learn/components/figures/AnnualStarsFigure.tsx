@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { AppText } from '../../../../components/atoms/AppText';
 import { Card } from '../../../../components/atoms/Card';
 import { FLIGHT_PATH, getAnnualStar } from '../../../../features/flyingStars';
-import { useCompassLabels } from '../../../compass/hooks/useCompassLabels';
-import { useStarTiming } from '../../../compass/hooks/useStarTiming';
+import { useCompassLabels } from '../../../../hooks/useCompassLabels';
+import { useStarTiming } from '../../../../hooks/useStarTiming';
 import { Connector } from '../diagram/connectors';
 import { Diagram, DiagramNode } from '../diagram/Diagram';
 import { getPalacePoint } from '../diagram/geometry';
@@ -12,7 +12,7 @@ import { FigureLabel } from '../diagram/labels';
 const PALACE_PITCH = 100;
 const NODE_SIZE = 54;
 /** The arrow from south to north curves around the centre node. */
-const NORTH_ARROW_BEND = 38;
+const NORTH_ARROW_CURVE_OFFSET = 38;
 
 /** This year's stars, joined by arrows in the order of their flight from the centre. */
 export function AnnualStarsFigure(): ReactElement {
@@ -24,7 +24,7 @@ export function AnnualStarsFigure(): ReactElement {
       from={getPalacePoint(FLIGHT_PATH[previousIndex], PALACE_PITCH)}
       to={getPalacePoint(palace, PALACE_PITCH)}
       inset={NODE_SIZE / 2 + 4}
-      bend={palace === 'N' ? NORTH_ARROW_BEND : 0}
+      curveOffset={palace === 'N' ? NORTH_ARROW_CURVE_OFFSET : 0}
       color="secondary"
       hasHead
     />

@@ -32,7 +32,7 @@ export function SixtyCycleFigure({ chart }: Props): ReactElement {
   const { getTermName } = useTerms();
   const isCompact = useIsCompact();
   const [yearPillar] = chart.pillars;
-  const spokenTermIds: TermId[] = [
+  const labelTermIds: TermId[] = [
     'concept.year_pillar',
     getTermId('stem', yearPillar.stem),
     getTermId('branch', yearPillar.branch),
@@ -43,7 +43,7 @@ export function SixtyCycleFigure({ chart }: Props): ReactElement {
       <View
         accessible
         role="img"
-        aria-label={spokenTermIds.map(getTermName).join(t('listSeparator'))}
+        aria-label={labelTermIds.map(getTermName).join(t('listSeparator'))}
       >
         <TileGrid columnCount={COLUMN_COUNT}>
           {CELL_CYCLE_INDEXES.map(cycleIndex => {

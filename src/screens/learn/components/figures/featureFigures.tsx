@@ -4,19 +4,19 @@ import { Card } from '../../../../components/atoms/Card';
 import { HeroTheme } from '../../../../components/atoms/HeroTheme';
 import { Stack } from '../../../../components/atoms/Stack';
 import { Term } from '../../../../components/molecules/Term';
+import { CastingHero } from '../../../../components/organisms/CastingHero';
+import { LuckCyclesCard } from '../../../../components/organisms/chart/LuckCyclesCard';
+import { PillarGrid } from '../../../../components/organisms/chart/PillarGrid';
+import { UnknownTimeNotice } from '../../../../components/organisms/chart/UnknownTimeNotice';
+import { GridDiagram } from '../../../../components/organisms/GridDiagram';
+import { DialFace } from '../../../../components/organisms/luopan/DialFace';
+import { FacingDrawing } from '../../../../components/organisms/luopan/guideDrawings';
 import type { Chart } from '../../../../features/chart';
 import { resolveCasting } from '../../../../features/iching';
 import { analyzeName } from '../../../../features/names';
 import { SELF_PROFILE_ID, type Profile } from '../../../../features/records';
 import { useIsCompact } from '../../../../hooks/useIsCompact';
 import { useTerms } from '../../../../hooks/useTerms';
-import { LuckCyclesCard } from '../../../chart/components/LuckCyclesCard';
-import { PillarGrid } from '../../../chart/components/PillarGrid';
-import { UnknownTimeNotice } from '../../../chart/components/UnknownTimeNotice';
-import { DialFace } from '../../../compass/components/dial/DialFace';
-import { FacingDrawing } from '../../../compass/components/guide/drawings';
-import { CastingHero } from '../../../iching/components/CastingHero';
-import { GridDiagram } from '../../../names/components/GridDiagram';
 
 // These figures embed the components of the features that their lessons teach.
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
-import { useTheme } from '../../../../theme';
+import { useTheme } from '../../../theme';
 
 /** The triangle that marks the current heading on a scale below it. */
 export function DialPointer(): ReactElement {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Direction } from '../../../features/compass';
-import type { Palace } from '../../../features/flyingStars';
-import { useFormatters } from '../../../hooks/useFormatters';
-import { useIsCompact } from '../../../hooks/useIsCompact';
+import type { Direction } from '../features/compass';
+import type { Palace } from '../features/flyingStars';
+import { useFormatters } from './useFormatters';
+import { useIsCompact } from './useIsCompact';
 
 type CompassLabels = {
   /** Returns '172°' or '171.6°', with the locale's decimal separator. */

@@ -3,19 +3,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/atoms/AppText';
-import { Badge } from '../../../components/atoms/Badge';
-import { Card } from '../../../components/atoms/Card';
-import { Icon } from '../../../components/atoms/Icon';
-import { Row, Stack } from '../../../components/atoms/Stack';
-import { Touchable } from '../../../components/atoms/Touchable';
-import { PillarGlyphs } from '../../../components/molecules/PillarGlyphs';
-import { SectionTitle } from '../../../components/molecules/SectionTitle';
 import { findLuckCycle, type Chart } from '../../../features/chart';
 import { getTenGod } from '../../../features/cycle';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useToday } from '../../../hooks/useToday';
 import { radius, spacing, useTheme } from '../../../theme';
+import { AppText } from '../../atoms/AppText';
+import { Badge } from '../../atoms/Badge';
+import { Card } from '../../atoms/Card';
+import { Icon } from '../../atoms/Icon';
+import { Row, Stack } from '../../atoms/Stack';
+import { Touchable } from '../../atoms/Touchable';
+import { PillarGlyphs } from '../../molecules/PillarGlyphs';
+import { SectionTitle } from '../../molecules/SectionTitle';
 
 type Props = { chart: Chart; onSelect: (cycleIndex: number) => void };
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { LinePolarity } from '../../features/iching';
+import type { LinePolarity } from '../features/iching';
 
 /** Returns the translated kind of each of `lines`, such as "Yin" or "Yang, changing". */
 export function useLineNames(lines: LinePolarity[], changingLineIndexes: number[]): string[] {

@@ -2,16 +2,16 @@ import { memo, type ReactElement } from 'react';
 import type { TextStyle } from 'react-native';
 import Svg, { Circle, G, Path, Text } from 'react-native-svg';
 
+import { listKuaDirections } from '../../../features/chart';
 import {
   DIRECTION_SPAN_DEGREES,
   DIRECTIONS,
   getDirectionTrigram,
   MOUNTAINS,
-} from '../../../../features/compass';
-import { listKuaDirections } from '../../../../features/chart';
-import { getTermGlyph } from '../../../../features/glossary';
-import { fontFamilies, getTextStyle, useTheme } from '../../../../theme';
-import { useCompassLabels } from '../../hooks/useCompassLabels';
+} from '../../../features/compass';
+import { getTermGlyph } from '../../../features/glossary';
+import { useCompassLabels } from '../../../hooks/useCompassLabels';
+import { fontFamilies, getTextStyle, useTheme } from '../../../theme';
 import {
   getMountainBoundariesPath,
   getSectorArcPath,

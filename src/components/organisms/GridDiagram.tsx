@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/atoms/AppText';
-import { Row, Stack } from '../../../components/atoms/Stack';
 import {
   GRID_KEYS,
   type GridKey,
   type Grids,
   type NameAnalysis,
   type NameCharacter,
-} from '../../../features/names';
-import { useTerms } from '../../../hooks/useTerms';
-import { radius, spacing, useTheme } from '../../../theme';
-import { CharacterTile } from './CharacterTile';
+} from '../../features/names';
+import { useTerms } from '../../hooks/useTerms';
+import { radius, spacing, useTheme } from '../../theme';
+import { AppText } from '../atoms/AppText';
+import { Row, Stack } from '../atoms/Stack';
+import { CharacterTile } from '../molecules/CharacterTile';
 
 type Props = { analysis: NameAnalysis; grids: Grids };
 

@@ -2,10 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { HeroTheme } from '../../../../components/atoms/HeroTheme';
-import { darkColors, spacing, useTheme } from '../../../../theme';
-import { DialFace } from '../dial/DialFace';
-import { DialPointer } from '../dial/DialPointer';
+import { darkColors, spacing, useTheme } from '../../../theme';
+import { HeroTheme } from '../../atoms/HeroTheme';
+import { DialFace } from './DialFace';
+import { DialPointer } from './DialPointer';
 
 const DRAWING_WIDTH = 240;
 const DRAWING_HEIGHT = 130;

@@ -3,8 +3,8 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '../../../components/molecules/Notice';
 import type { Profile } from '../../../features/records';
+import { Notice } from '../../molecules/Notice';
 
 type Props = { profile: Profile };
 

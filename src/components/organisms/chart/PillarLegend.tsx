@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../../components/atoms/AppText';
-import { Stack } from '../../../components/atoms/Stack';
 import { PILLAR_POSITIONS, type ChartPillar } from '../../../features/chart';
 import { useTerms } from '../../../hooks/useTerms';
 import { spacing } from '../../../theme';
-import { listPillarTermIds } from '../pillarLabels';
+import { AppText } from '../../atoms/AppText';
+import { Stack } from '../../atoms/Stack';
+import { listPillarTermIds } from './pillarLabels';
 
 type Props = { pillars: ChartPillar[] };
 

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../../components/atoms/AppText';
-import { Card } from '../../../components/atoms/Card';
-import { ProgressBar } from '../../../components/atoms/ProgressBar';
-import { Stack } from '../../../components/atoms/Stack';
-import { SectionTitle } from '../../../components/molecules/SectionTitle';
-import { ElementPills } from '../../../components/molecules/ElementPills';
-import { Term } from '../../../components/molecules/Term';
 import { STRONG_SHARE_LIMIT, WEAK_SHARE_LIMIT, type Chart } from '../../../features/chart';
 import { getRoleElement, getStemElement, type ElementRole } from '../../../features/cycle';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useTerms } from '../../../hooks/useTerms';
+import { AppText } from '../../atoms/AppText';
+import { Card } from '../../atoms/Card';
+import { ProgressBar } from '../../atoms/ProgressBar';
+import { Stack } from '../../atoms/Stack';
+import { ElementPills } from '../../molecules/ElementPills';
+import { SectionTitle } from '../../molecules/SectionTitle';
+import { Term } from '../../molecules/Term';
 
 type Props = { chart: Chart };
 

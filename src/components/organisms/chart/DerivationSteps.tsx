@@ -1,17 +1,27 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../../components/atoms/AppText';
-import { Card } from '../../../components/atoms/Card';
-import { Row, Stack } from '../../../components/atoms/Stack';
 import type { BirthInput, Derivation } from '../../../features/chart';
-import { getTermId } from '../../../features/glossary';
+import { getTermId, type TermId } from '../../../features/glossary';
 import { formatUtcOffset } from '../../../features/places';
 import { formatCoordinates } from '../../../features/profile';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useTerms } from '../../../hooks/useTerms';
+import { AppText } from '../../atoms/AppText';
+import { Card } from '../../atoms/Card';
+import { Row, Stack } from '../../atoms/Stack';
+import { Term } from '../../molecules/Term';
 
 type Props = { birth: BirthInput; derivation: Derivation };
+
+type StepProps = { label: string; value: string; hint: string };
+
+/** The traditional terms that the steps and notes mention. */
+const CONCEPT_TERM_IDS: TermId[] = [
+  'concept.true_solar_time',
+  'concept.pillar',
+  'concept.solar_term',
+];
 
 export function DerivationSteps({ birth, derivation }: Props): ReactElement {
   const { t } = useTranslation('chart', { keyPrefix: 'derivation' });
@@ -28,11 +38,12 @@ export function DerivationSteps({ birth, derivation }: Props): ReactElement {
     });
   }
 
+  const monthTermId = getTermId('solarTerm', derivation.monthTermIndex);
   const notes = [
     t(conventions.timeBasis),
     t(conventions.dayBoundary),
     t('monthTerm', {
-      term: getTermName(getTermId('solarTerm', derivation.monthTermIndex)),
+      term: getTermName(monthTermId),
       dateTime: t('dateTime', { date: formatDate(monthStart.date), time: monthStart.time }),
     }),
     t(derivation.hemisphere),
@@ -73,19 +84,16 @@ export function DerivationSteps({ birth, derivation }: Props): ReactElement {
           {note}
         </AppText>
       ))}
+      <Row gap="xs" canWrap>
+        {[...CONCEPT_TERM_IDS, monthTermId].map(termId => (
+          <Term key={termId} id={termId} appearance="pill" />
+        ))}
+      </Row>
     </>
   );
 }
 
-function Step({
-  label,
-  value,
-  hint,
-}: {
-  label: string;
-  value: string;
-  hint: string;
-}): ReactElement {
+function Step({ label, value, hint }: StepProps): ReactElement {
   return (
     <Stack accessible gap="none">
       <Row justify="space-between" gap="none" canWrap>

@@ -3,19 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
-import { AppText } from '../../../components/atoms/AppText';
-import { Badge } from '../../../components/atoms/Badge';
-import { Card } from '../../../components/atoms/Card';
-import { Glyph } from '../../../components/atoms/Glyph';
-import { Row } from '../../../components/atoms/Stack';
-import { Touchable } from '../../../components/atoms/Touchable';
-import { Term } from '../../../components/molecules/Term';
 import type { Chart } from '../../../features/chart';
 import { ELEMENTS } from '../../../features/cycle';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useTerms } from '../../../hooks/useTerms';
 import { radius, spacing, useTheme } from '../../../theme';
-import { COLUMN_LABEL_PROPS } from '../pillarLabels';
+import { AppText } from '../../atoms/AppText';
+import { Badge } from '../../atoms/Badge';
+import { Card } from '../../atoms/Card';
+import { Glyph } from '../../atoms/Glyph';
+import { Row } from '../../atoms/Stack';
+import { Touchable } from '../../atoms/Touchable';
+import { Term } from '../../molecules/Term';
+import { COLUMN_LABEL_PROPS } from './pillarLabels';
 
 type Props = { chart: Chart };
 

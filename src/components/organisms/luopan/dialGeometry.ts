@@ -5,7 +5,7 @@ import {
   FULL_TURN_DEGREES,
   MOUNTAIN_SPAN_DEGREES,
   MOUNTAINS,
-} from '../../../../features/compass';
+} from '../../../features/compass';
 
 /** Distances from the centre, as fractions of the dial's radius. Paths put the centre at (0, 0). */
 export const RING_RADII = {

@@ -2,11 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../../components/atoms/AppText';
-import { Card } from '../../../../components/atoms/Card';
-import { Sheet } from '../../../../components/organisms/Sheet';
-import { radius, useTheme } from '../../../../theme';
-import { FacingDrawing, HoldingDrawing, InterferenceDrawing, RingsDrawing } from './drawings';
+import { AppText } from '../../../components/atoms/AppText';
+import { Card } from '../../../components/atoms/Card';
+import {
+  FacingDrawing,
+  HoldingDrawing,
+  InterferenceDrawing,
+  RingsDrawing,
+} from '../../../components/organisms/luopan/guideDrawings';
+import { Sheet } from '../../../components/organisms/Sheet';
+import { radius, useTheme } from '../../../theme';
 
 type Props = { isOpen: boolean; onClose: () => void };
 

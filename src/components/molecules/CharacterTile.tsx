@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { AppText } from '../../../components/atoms/AppText';
-import { lightColors, radius } from '../../../theme';
+import { lightColors, radius } from '../../theme';
+import { AppText } from '../atoms/AppText';
 
 type Props = { character: string; size?: keyof typeof TILE_SIZES };
 

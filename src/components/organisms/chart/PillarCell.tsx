@@ -2,11 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../../components/atoms/AppText';
-import { Touchable } from '../../../components/atoms/Touchable';
 import type { PillarPosition } from '../../../features/chart';
 import type { TermId } from '../../../features/glossary';
 import { useTerms } from '../../../hooks/useTerms';
+import { AppText } from '../../atoms/AppText';
+import { Touchable } from '../../atoms/Touchable';
 
 type Props = {
   position: PillarPosition;
@@ -14,7 +14,7 @@ type Props = {
   /** Shows the term's name below children. */
   showsName?: boolean;
   /** Read by screen readers after the term's name. */
-  spokenTermIds?: TermId[];
+  extraLabelTermIds?: TermId[];
   children: ReactNode;
 };
 
@@ -25,12 +25,12 @@ export function PillarCell({
   position,
   termId,
   showsName = false,
-  spokenTermIds = [],
+  extraLabelTermIds = [],
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { getTermName, openTerm } = useTerms();
-  const labelTermIds: TermId[] = [`concept.${position}_pillar`, termId, ...spokenTermIds];
+  const labelTermIds: TermId[] = [`concept.${position}_pillar`, termId, ...extraLabelTermIds];
   return (
     <Touchable
       aria-label={labelTermIds.map(getTermName).join(t('listSeparator'))}

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Glyph } from '../../../components/atoms/Glyph';
-import { Stack } from '../../../components/atoms/Stack';
-import { LineFigure } from '../../../components/molecules/LineFigure';
-import { getHexagram } from '../../../features/iching';
-import { useHexagramTexts } from '../../../hooks/useHexagramTexts';
-import { useIsCompact } from '../../../hooks/useIsCompact';
-import { useLineNames } from '../useLineNames';
+import { getHexagram } from '../../features/iching';
+import { useHexagramTexts } from '../../hooks/useHexagramTexts';
+import { useIsCompact } from '../../hooks/useIsCompact';
+import { useLineNames } from '../../hooks/useLineNames';
+import { Glyph } from '../atoms/Glyph';
+import { Stack } from '../atoms/Stack';
+import { LineFigure } from './LineFigure';
 
 type Props = { hexagramNumber: number; changingLineIndexes?: number[] };
 

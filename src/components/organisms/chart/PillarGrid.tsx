@@ -2,18 +2,18 @@ import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '../../../components/atoms/AppText';
-import { Card } from '../../../components/atoms/Card';
-import { Glyph } from '../../../components/atoms/Glyph';
-import { Row } from '../../../components/atoms/Stack';
-import { BranchGlyph, StemGlyph } from '../../../components/molecules/PillarGlyphs';
 import { PILLAR_POSITIONS, type ChartPillar, type PillarPosition } from '../../../features/chart';
 import { getTermGlyph, getTermId } from '../../../features/glossary';
 import { useTerms } from '../../../hooks/useTerms';
 import { estimateMinLabelWidth, SCREEN_GUTTER, spacing } from '../../../theme';
-import { COLUMN_LABEL_PROPS, getTenGodTermId, listPillarTermIds } from '../pillarLabels';
+import { AppText } from '../../atoms/AppText';
+import { Card } from '../../atoms/Card';
+import { Glyph } from '../../atoms/Glyph';
+import { Row } from '../../atoms/Stack';
+import { BranchGlyph, StemGlyph } from '../../molecules/PillarGlyphs';
 import { ColumnHighlight } from './ColumnHighlight';
 import { CELL_PADDING, PillarCell } from './PillarCell';
+import { COLUMN_LABEL_PROPS, getTenGodTermId, listPillarTermIds } from './pillarLabels';
 import { PillarLegend } from './PillarLegend';
 
 type Props = { pillars: ChartPillar[] };
@@ -78,7 +78,7 @@ export function PillarGrid({ pillars }: Props): ReactElement {
           <PillarCell
             position={position}
             termId="concept.hidden_stem"
-            spokenTermIds={hiddenStems.map(stem => getTermId('stem', stem))}
+            extraLabelTermIds={hiddenStems.map(stem => getTermId('stem', stem))}
           >
             <Row gap="none" justify="center" canWrap style={styles.hiddenStems}>
               {hiddenStems.map(stem => (

@@ -1,5 +1,5 @@
-import type { ChartPillar } from '../../features/chart';
-import { getTermId, type TermId } from '../../features/glossary';
+import type { ChartPillar } from '../../../features/chart';
+import { getTermId, type TermId } from '../../../features/glossary';
 
 /** Equal columns cannot widen, so their labels scale less than other text. */
 export const COLUMN_LABEL_PROPS = { align: 'center', maxFontSizeMultiplier: 1.2 } as const;

@@ -4,14 +4,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../../components/atoms/AppText';
-import { Icon } from '../../../components/atoms/Icon';
-import { Row, Stack } from '../../../components/atoms/Stack';
-import { Touchable } from '../../../components/atoms/Touchable';
-import { Notice } from '../../../components/molecules/Notice';
-import { Sheet } from '../../../components/organisms/Sheet';
 import { getDerivation, type BirthInput } from '../../../features/chart';
 import { radius, spacing, useTheme } from '../../../theme';
+import { AppText } from '../../atoms/AppText';
+import { Icon } from '../../atoms/Icon';
+import { Row, Stack } from '../../atoms/Stack';
+import { Touchable } from '../../atoms/Touchable';
+import { Notice } from '../../molecules/Notice';
+import { Sheet } from '../Sheet';
 import { DerivationSteps } from './DerivationSteps';
 
 type Props = { birth: BirthInput };

@@ -3,14 +3,14 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText } from '../../../components/atoms/AppText';
-import { Icon } from '../../../components/atoms/Icon';
-import { Row, Stack } from '../../../components/atoms/Stack';
-import { HeroCard } from '../../../components/molecules/HeroCard';
-import type { CastingResult } from '../../../features/iching';
-import { useHexagramTexts } from '../../../hooks/useHexagramTexts';
-import { estimateMinLabelWidth, SCREEN_GUTTER, sizes, spacing } from '../../../theme';
-import { HexagramEmblem } from './HexagramEmblem';
+import type { CastingResult } from '../../features/iching';
+import { useHexagramTexts } from '../../hooks/useHexagramTexts';
+import { estimateMinLabelWidth, SCREEN_GUTTER, sizes, spacing } from '../../theme';
+import { AppText } from '../atoms/AppText';
+import { Icon } from '../atoms/Icon';
+import { Row, Stack } from '../atoms/Stack';
+import { HeroCard } from '../molecules/HeroCard';
+import { HexagramEmblem } from '../molecules/HexagramEmblem';
 
 type Props = { question: string | null; result: CastingResult };
 
