@@ -33,6 +33,19 @@ function checkAutolinking(platform: Platform, configuration: CliConfiguration): 
   assert.deepEqual(unlinkedPackages, [], `Packages with ${platform} code are not autolinked`);
 }
 
+/** Xcode fails on a missing file, such as an InfoPlist.strings of `npm run generate:locales`. */
+function checkXcodeFileReferences(): void {
+  const project = readFileSync('ios/Jiazi.xcodeproj/project.pbxproj', 'utf8');
+  const missingPaths = [...project.matchAll(/\bpath = "?((?:Jiazi|\.\.)\/[^";]+)/g)]
+    .map(([, filePath]) => path.join('ios', filePath))
+    .filter(filePath => !existsSync(filePath));
+  assert.equal(
+    missingPaths.length,
+    0,
+    `The Xcode project references missing files: ${missingPaths.join(', ')}`,
+  );
+}
+
 function runCodegen(platform: Platform): void {
   const scriptPath = 'node_modules/react-native/scripts/generate-codegen-artifacts.js';
   runCommand('node', [
@@ -96,6 +109,7 @@ function compileBytecode(bundlePath: string): number {
   return statSync(bytecodePath).size / 1e6;
 }
 
+checkXcodeFileReferences();
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 const configuration: CliConfiguration = JSON.parse(runCommand('npx', ['react-native', 'config']));
 
