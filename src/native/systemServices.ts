@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { AppState, type AppStateStatus } from 'react-native';
-import { getLocales } from 'react-native-localize';
+import { getLocales, getTimeZone } from 'react-native-localize';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 import type { AppStateSource, Network } from '../services/device';
 import type { AppServices } from '../services/types';
+import { createClock } from './clock';
 
 type SystemServices = Pick<
   AppServices,
@@ -49,10 +50,7 @@ const appState: AppStateSource = {
 export function createSystemServices(): SystemServices {
   return {
     storage: AsyncStorage,
-    clock: {
-      getNow: () => Date.now(),
-      getUtcOffsetMin: epochMs => -new Date(epochMs).getTimezoneOffset(),
-    },
+    clock: createClock(getTimeZone),
     network: createNetwork(),
     appState,
     getRandom: () => Math.random(),

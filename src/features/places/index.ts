@@ -1,4 +1,10 @@
-export { findUtcOffsets, isDstOffset, isKnownTimeZone, type UtcOffsetLookup } from './timeZones';
+export {
+  findUtcOffsets,
+  getZoneOffsetMin,
+  isDstOffset,
+  isKnownTimeZone,
+  type UtcOffsetLookup,
+} from './timeZones';
 export { formatUtcOffset } from './utcOffsetText';
 export type { City } from './cityTable';
 export { getCountryName } from './countryNames';

@@ -113,6 +113,17 @@ export function findUtcOffsets(tzName: string, date: string, time: string): UtcO
   };
 }
 
+/** Returns the UTC offset of a zone at an instant, rounded to a minute. */
+export function getZoneOffsetMin(tzName: string, epochMs: number): number {
+  const { transitionSeconds, rules } = getZoneHistory(tzName);
+  const index = findFirstIndex(
+    0,
+    transitionSeconds.length,
+    candidate => epochMs / 1000 < transitionSeconds[candidate],
+  );
+  return getOffsetMin(rules[index]);
+}
+
 /** Returns whether utcOffsetMin is the zone's daylight saving offset at that clock time. */
 export function isDstOffset(
   tzName: string,
