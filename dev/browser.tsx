@@ -36,6 +36,7 @@ const services: AppServices = {
   billingStore: hasVendors ? new FakeStore() : null,
   ads: hasVendors ? new FakeAds() : null,
   triggerHaptic: () => {},
+  interceptBackPress: () => () => {},
   copyText: text => navigator.clipboard.writeText(text),
   hideSplash: () => document.getElementById('splash')?.remove(),
   components: {

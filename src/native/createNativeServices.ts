@@ -1,6 +1,7 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import type { FirebaseOptions } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
+import { BackHandler } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { trigger } from 'react-native-haptic-feedback';
 import { GOOGLE_CLIENT_IDS } from '../config/environment';
@@ -23,6 +24,14 @@ const HAPTIC_TYPES = {
   success: 'notificationSuccess',
 } as const;
 
+function interceptBackPress(listener: () => void): () => void {
+  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+    listener();
+    return true;
+  });
+  return () => subscription.remove();
+}
+
 /** Returns every service of a phone except billing and ads, which depend on the entry point. */
 export function createNativeServices(
   firebaseOptions: FirebaseOptions,
@@ -42,6 +51,7 @@ export function createNativeServices(
     triggerHaptic: kind => trigger(HAPTIC_TYPES[kind]),
     copyText: text => Clipboard.setString(text),
     hideSplash: () => BootSplash.hide({ fade: true }),
+    interceptBackPress,
     components: {
       Gradient: NativeGradient,
       SheetContainer: NativeSheetContainer,

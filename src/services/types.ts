@@ -40,6 +40,8 @@ export type AppServices = {
   triggerHaptic: (kind: HapticKind) => void;
   copyText: (text: string) => void;
   hideSplash: () => void;
+  /** Sends Android Back presses to listener instead of the navigator. Returns the unsubscriber. */
+  interceptBackPress: (listener: () => void) => () => void;
   /** The safe area of the first frame. null delays that frame until the area is measured. */
   initialWindowMetrics: Metrics | null;
   components: {

@@ -4,10 +4,10 @@ import { FakeClock } from '../fakes/fakeDevice';
 import { openTab, pressControl, relaunchApp, renderSignedInApp, t } from '../support/renderApp';
 
 /** Signs in on 2027-01-07, a 丙戌 day that scores 69 for the seeded profile. */
-function launchApp(openingHiddenUntil = null) {
+function launchApp(openingHiddenUntil = null, serviceOverrides = {}) {
   const clock = new FakeClock();
   clock.setNow(Date.parse('2027-01-07T09:00:00Z'));
-  return renderSignedInApp({ openingHiddenUntil }, { clock });
+  return renderSignedInApp({ openingHiddenUntil }, { clock, ...serviceOverrides });
 }
 
 function isOpeningVisible() {
@@ -38,6 +38,19 @@ test("the Opening screen shows today's score and lucky items, and leads to Home"
   await pressControl(t('fortune:opening.continue'));
 
   expect(screen.getByText('Hello, Mei')).toBeOnTheScreen();
+});
+
+test('Android Back dismisses the screen, which then stops intercepting it', async () => {
+  const unsubscribe = jest.fn();
+  const interceptBackPress = jest.fn().mockReturnValue(unsubscribe);
+  await launchApp(null, { interceptBackPress });
+  await waitFor(() => expect(interceptBackPress).toHaveBeenCalled());
+
+  const [pressBack] = interceptBackPress.mock.lastCall;
+  await act(async () => pressBack());
+
+  expect(isOpeningVisible()).toBe(false);
+  expect(unsubscribe).toHaveBeenCalledTimes(1);
 });
 
 test('each tap on the companion triggers a haptic and a remark on the next factor', async () => {

@@ -48,6 +48,7 @@ export function createTestServices({ storage = new FakeStorage(), ...overrides }
     triggerHaptic: jest.fn(),
     copyText: jest.fn(),
     hideSplash: jest.fn(),
+    interceptBackPress: () => () => {},
     initialWindowMetrics: {
       frame: { x: 0, y: 0, width: 390, height: 844 },
       insets: { top: 47, right: 0, bottom: 34, left: 0 },
