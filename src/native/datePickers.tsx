@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 import type { DatePickerProps, TimePickerProps } from '../services/datePickers';
+import { useTheme } from '../theme';
 
 type Props = {
   mode: 'date' | 'time';
@@ -16,12 +17,16 @@ type Props = {
 /** Runs in UTC, because a DST gap of the device's zone would turn 02:30 into 03:30. */
 function UtcPicker({ isOpen, onClose, onSelect, ...pickerProps }: Props): ReactElement {
   const { t, i18n } = useTranslation('common');
+  const { scheme } = useTheme();
   return (
     <DateTimePickerModal
       {...pickerProps}
       isVisible={isOpen}
       timeZoneName="UTC"
-      locale={i18n.language}
+      // The Thai locale defaults to the Buddhist era.
+      locale={`${i18n.language}@calendar=gregorian`}
+      isDarkModeEnabled={scheme === 'dark'}
+      themeVariant={scheme}
       confirmTextIOS={t('actions.done')}
       cancelTextIOS={t('actions.cancel')}
       onCancel={onClose}

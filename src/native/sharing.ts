@@ -8,10 +8,10 @@ export const nativeSharing: Sharing = {
   },
   async shareJsonFile(fileName, json) {
     await Share.open({
-      url: `data:application/json;base64,${fromByteArray(new TextEncoder().encode(json))}`,
+      urls: [`data:application/json;base64,${fromByteArray(new TextEncoder().encode(json))}`],
       type: 'application/json',
-      // The library appends the extension of the MIME type.
-      filename: fileName.replace(/\.json$/, ''),
+      // Both platforms use `filenames` verbatim. To `filename`, only Android appends an extension.
+      filenames: [fileName],
       // Its Android FileProvider exposes the internal cache directory, not the external one.
       useInternalStorage: true,
       failOnCancel: false,
