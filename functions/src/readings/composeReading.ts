@@ -24,7 +24,7 @@ function composeClosingSections(measurements: Measurements, texts: ReadingTexts)
 
 /** Writes the reading, or the request for a retake, in the language closest to languageTag. */
 export function composeReading(analysis: PhotoAnalysis, languageTag: string): ReadingResult {
-  const texts = READING_TEXTS[selectLanguage([languageTag])] ?? READING_TEXTS.en;
+  const texts = READING_TEXTS[selectLanguage([languageTag])];
   if (!analysis.isAccepted) {
     const { retakeReason } = analysis;
     const text = formatReadingText([
