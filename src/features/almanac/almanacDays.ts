@@ -1,12 +1,10 @@
 import {
   formatDayNumber,
+  getCalendarDay,
   getLunarDate,
   getWeekday,
   listCalendarDays,
-  MAX_YEAR,
-  MIN_YEAR,
-  parseDayNumber,
-  splitDate,
+  parseSupportedDate,
   type CalendarDay,
   type LunarDate,
 } from '../calendar';
@@ -44,15 +42,6 @@ const EPOCH_MANSION_INDEX = 7;
 /** Opposite the direction of the trine's element: 申子辰 is Water in the north, so it gives south. */
 const CLASH_DIRECTION_BY_TRINE: Direction[] = ['S', 'E', 'N', 'W'];
 
-function parseSupportedDate(date: string): number {
-  const dayNumber = parseDayNumber(date);
-  const { year } = splitDate(date);
-  if (year < MIN_YEAR || year > MAX_YEAR) {
-    throw new RangeError(`date must be in the years ${MIN_YEAR}-${MAX_YEAR}, received ${date}`);
-  }
-  return dayNumber;
-}
-
 function createAlmanacDay(
   dayNumber: number,
   { yearPillar, monthPillar, dayPillar, termIndex }: CalendarDay,
@@ -79,7 +68,10 @@ function createAlmanacDay(
 }
 
 export function getAlmanacDay(date: string): AlmanacDay {
-  return listAlmanacDays(date, date)[0];
+  const dayNumber = parseSupportedDate(date, 'date');
+  const calendarDay = getCalendarDay(dayNumber);
+  const lists = getDayLists(calendarDay.monthPillar.branch, calendarDay.dayPillar);
+  return createAlmanacDay(dayNumber, calendarDay, lists);
 }
 
 /**
@@ -91,8 +83,8 @@ export function listAlmanacDays(
   endDate: string,
   isIncluded: (lists: DayLists) => boolean = () => true,
 ): AlmanacDay[] {
-  const startDayNumber = parseSupportedDate(startDate);
-  const dayCount = parseSupportedDate(endDate) - startDayNumber + 1;
+  const startDayNumber = parseSupportedDate(startDate, 'startDate');
+  const dayCount = parseSupportedDate(endDate, 'endDate') - startDayNumber + 1;
   if (dayCount < 1) {
     throw new RangeError(`endDate must not precede startDate ${startDate}, received ${endDate}`);
   }

@@ -138,6 +138,8 @@ test('the good hours of a 子 day omit the 午 hour for a Rat', () => {
 
 test.each([
   [{ endDate: '2027-01-07' }, 'endDate must not precede startDate'],
+  [{ startDate: '2027-02-30' }, 'startDate must be an existing'],
+  [{ endDate: '2101-01-01' }, 'endDate must be in the years 1900-2100'],
   [{ eventType: 'party' }, 'eventType must be one of'],
   [{ participantBranchIndexes: [12] }, 'participantBranchIndexes must be integers 0-11'],
   [{ participantBranchIndexes: [1.5] }, 'participantBranchIndexes must be integers 0-11'],

@@ -48,11 +48,23 @@ export function isValidDate(date: string): boolean {
 }
 
 /** Returns the day number of a YYYY-MM-DD date: the count of days since 1970-01-01. */
-export function parseDayNumber(date: string): number {
+export function parseDayNumber(date: string, parameterName: string = 'date'): number {
   if (!isValidDate(date)) {
-    throw new RangeError(`date must be an existing YYYY-MM-DD date, received ${date}`);
+    throw new RangeError(`${parameterName} must be an existing YYYY-MM-DD date, received ${date}`);
   }
   return Date.parse(date) / MS_PER_DAY;
+}
+
+/** Returns the day number of a date in the years that the bundled tables cover. */
+export function parseSupportedDate(date: string, parameterName: string): number {
+  const dayNumber = parseDayNumber(date, parameterName);
+  const { year } = splitDate(date);
+  if (year < MIN_YEAR || year > MAX_YEAR) {
+    throw new RangeError(
+      `${parameterName} must be in the years ${MIN_YEAR}-${MAX_YEAR}, received ${date}`,
+    );
+  }
+  return dayNumber;
 }
 
 export function formatDayNumber(dayNumber: number): string {
@@ -60,9 +72,11 @@ export function formatDayNumber(dayNumber: number): string {
 }
 
 /** Returns the minutes since midnight of an HH:mm time. */
-export function parseMinuteOfDay(time: string): number {
+export function parseMinuteOfDay(time: string, parameterName: string = 'time'): number {
   if (!TIME_PATTERN.test(time)) {
-    throw new RangeError(`time must be HH:mm between 00:00 and 23:59, received ${time}`);
+    throw new RangeError(
+      `${parameterName} must be HH:mm between 00:00 and 23:59, received ${time}`,
+    );
   }
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }

@@ -19,6 +19,7 @@ export {
   MS_PER_MINUTE,
   parseDayNumber,
   parseMinuteOfDay,
+  parseSupportedDate,
   splitDate,
 } from './dates';
 export type { ClockReading } from './dates';

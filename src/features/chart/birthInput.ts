@@ -1,4 +1,3 @@
-import { isValidDate, MAX_YEAR, MIN_YEAR, splitDate } from '../calendar';
 import {
   DAY_BOUNDARIES,
   DEFAULT_PREFERENCES,
@@ -46,15 +45,9 @@ function assertOneOf(name: string, value: string, options: readonly string[]): v
   }
 }
 
-/** Throws a RangeError that names the first invalid field. */
+/** Throws a RangeError that names the first invalid field. The date and time parsers check their own. */
 export function assertValidBirth(birth: BirthInput): void {
-  if (!isValidDate(birth.birthDate)) {
-    throw new RangeError(
-      `birthDate must be an existing YYYY-MM-DD date, received ${birth.birthDate}`,
-    );
-  }
   const { dayBoundary, timeBasis } = getConventions(birth);
-  assertInRange('birthDate year', splitDate(birth.birthDate).year, MIN_YEAR, MAX_YEAR);
   assertInRange('lat', birth.lat, -90, 90);
   assertInRange('lng', birth.lng, -180, 180);
   assertInRange('utcOffsetMin', birth.utcOffsetMin ?? 0, -MAX_UTC_OFFSET_MIN, MAX_UTC_OFFSET_MIN);

@@ -1,4 +1,4 @@
-import { MS_PER_DAY, MS_PER_MINUTE, parseDayNumber, parseMinuteOfDay } from '../calendar';
+import { MS_PER_DAY, MS_PER_MINUTE, parseMinuteOfDay, parseSupportedDate } from '../calendar';
 import { findUtcOffsets } from '../places';
 import { assertValidBirth } from './birthInput';
 import { getEquationOfTimeMin, MINUTES_PER_DEGREE } from './equationOfTime';
@@ -23,7 +23,8 @@ export function resolveBirthMoment(birth: BirthInput): BirthMoment {
   assertValidBirth(birth);
   const clockTime = birth.birthTime ?? ASSUMED_BIRTH_TIME;
   const clockMs =
-    parseDayNumber(birth.birthDate) * MS_PER_DAY + parseMinuteOfDay(clockTime) * MS_PER_MINUTE;
+    parseSupportedDate(birth.birthDate, 'birthDate') * MS_PER_DAY +
+    parseMinuteOfDay(clockTime, 'birthTime') * MS_PER_MINUTE;
   const utcOffsetMin =
     birth.utcOffsetMin ??
     findUtcOffsets(birth.tzName, birth.birthDate, clockTime).candidateOffsetsMin[0];

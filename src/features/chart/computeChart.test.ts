@@ -147,8 +147,8 @@ test.each([
 
 test.each([
   [{ birthDate: '1990-02-30' }, /birthDate.*1990-02-30/],
-  [{ birthDate: '1899-12-31' }, /birthDate year.*1899/],
-  [{ birthTime: '24:00' }, /time.*24:00/],
+  [{ birthDate: '1899-12-31' }, /birthDate.*1899/],
+  [{ birthTime: '24:00' }, /birthTime.*24:00/],
   [{ lat: 91 }, /lat.*91/],
   [{ lng: NaN }, /lng.*NaN/],
   [{ utcOffsetMin: 1440 }, /utcOffsetMin.*1440/],

@@ -51,6 +51,10 @@ describe('standard chart', () => {
     expect(findAdjacentChart({ period: 9, facingDegrees: 180 }, 2)).toBeNull();
   });
 
+  test.each([NaN, Infinity])('rejects facingDegrees %d', facingDegrees => {
+    expect(() => computeFlyingStarChart({ period: 8, facingDegrees })).toThrow(/^facingDegrees/);
+  });
+
   test.each([0, 10, 8.5, NaN])('rejects period %d', period => {
     expect(() => computeFlyingStarChart({ period, facingDegrees: 0 })).toThrow(RangeError);
   });

@@ -102,6 +102,9 @@ export function computeFlyingStarChart(input: FlyingStarInput): FlyingStarChart 
   if (!PERIODS.includes(period)) {
     throw new RangeError(`period must be an integer between 1 and 9, received ${period}`);
   }
+  if (!Number.isFinite(facingDegrees)) {
+    throw new RangeError(`facingDegrees must be finite, received ${facingDegrees}`);
+  }
   const facing = findMountain(facingDegrees);
   const sitting = getOppositeMountain(facing);
   const mountainFlight = getFlight(input, sitting);

@@ -41,6 +41,8 @@ test.each([
   ['too few lines', [7, 7, 7, 7, 7]],
   ['too many lines', [7, 7, 7, 7, 7, 7, 7]],
   ['a value out of range', [7, 7, 7, 7, 7, 5]],
+  ['digits as strings', JSON.parse('["7", "7", "7", "9", "7", "7"]')],
+  ['unassigned lines', new Array(6)],
   ['a fractional value', [7, 7, 7, 7, 7, 7.5]],
 ])('resolveCasting rejects %s', (_, lines) => {
   expect(() => resolveCasting(lines)).toThrow(RangeError);

@@ -20,6 +20,10 @@ const TRANSFORMED_LINE_VALUES: Record<number, number> = {
   [OLD_YANG]: YOUNG_YIN,
 };
 
+function isLineValue(value: number): boolean {
+  return Number.isInteger(value) && value >= OLD_YIN && value <= OLD_YANG;
+}
+
 export function getLinePolarity(lineValue: number): LinePolarity {
   return lineValue === YOUNG_YANG || lineValue === OLD_YANG ? 'yang' : 'yin';
 }
@@ -31,11 +35,11 @@ export function findChangingLineIndexes(lines: number[]): number[] {
 
 /** Resolves six line values, bottom first. [7, 7, 7, 9, 7, 7] gives primary 1 and transformed 9. */
 export function resolveCasting(lines: number[]): CastingResult {
-  if (
-    lines.length !== HEXAGRAM_LINE_COUNT ||
-    !lines.every(value => value in TRANSFORMED_LINE_VALUES)
-  ) {
-    throw new RangeError(`lines must be six integers from 6 to 9, received [${lines.join(', ')}]`);
+  const validLineCount = lines.filter(isLineValue).length;
+  if (lines.length !== HEXAGRAM_LINE_COUNT || validLineCount !== lines.length) {
+    throw new RangeError(
+      `lines must be six integers from 6 to 9, received ${JSON.stringify(lines)}`,
+    );
   }
   const changingLineIndexes = findChangingLineIndexes(lines);
   const transformedLines = lines.map(value => getLinePolarity(TRANSFORMED_LINE_VALUES[value]));

@@ -10,7 +10,7 @@ type HexagramEntry = {
 };
 
 /** Drops spaces, so that "tongren" matches "tóng rén". */
-function toSearchKey(text: string): string {
+function foldWithoutSpaces(text: string): string {
   return foldText(text).replace(/ /g, '');
 }
 
@@ -27,9 +27,9 @@ function getSearchableText({
 
 /** Filters `entries` by an exact number, or by part of a name, the pinyin or a trigram name. */
 export function searchHexagrams(entries: HexagramEntry[], query: string): HexagramEntry[] {
-  const queryKey = toSearchKey(query);
+  const queryKey = foldWithoutSpaces(query);
   if (/^\d+$/.test(queryKey)) {
     return entries.filter(entry => entry.number === Number(queryKey));
   }
-  return entries.filter(entry => toSearchKey(getSearchableText(entry)).includes(queryKey));
+  return entries.filter(entry => foldWithoutSpaces(getSearchableText(entry)).includes(queryKey));
 }

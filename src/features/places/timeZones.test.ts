@@ -65,6 +65,10 @@ describe('findUtcOffsets', () => {
   test('rejects an impossible date', () => {
     expect(() => findUtcOffsets('UTC', '1990-02-30', '12:00')).toThrow(RangeError);
   });
+
+  test.each(['1850-07-01', '2150-07-01'])('rejects %s, which the table does not cover', date => {
+    expect(() => findUtcOffsets('America/New_York', date, '12:00')).toThrow(/^date.*1900-2100/);
+  });
 });
 
 test.each([

@@ -1,4 +1,4 @@
-import { MS_PER_DAY, MS_PER_MINUTE, parseDayNumber, parseMinuteOfDay } from '../calendar';
+import { MS_PER_DAY, MS_PER_MINUTE, parseMinuteOfDay, parseSupportedDate } from '../calendar';
 import { findFirstIndex } from './findFirstIndex';
 
 type TimeZoneTable = {
@@ -66,7 +66,8 @@ function getZoneHistory(tzName: string): ZoneHistory {
 
 /** Returns the rule in force at a clock time, or the rules before and after a gap or fold. */
 function findClockRules(tzName: string, date: string, time: string): ClockRule[] {
-  const clockMs = parseDayNumber(date) * MS_PER_DAY + parseMinuteOfDay(time) * MS_PER_MINUTE;
+  const clockMs =
+    parseSupportedDate(date, 'date') * MS_PER_DAY + parseMinuteOfDay(time) * MS_PER_MINUTE;
   const clockSeconds = clockMs / 1000;
   const { transitionSeconds, rules } = getZoneHistory(tzName);
 
