@@ -3,6 +3,7 @@ import { COORDINATE_SCALE, type Area, type CityTable } from '../../src/features/
 import { isChineseText } from '../../src/features/places/searchKey';
 import { LANGUAGES } from '../../src/i18n/languages';
 import { ADDED_CITY_NAMES, ADDED_COUNTRY_NAMES } from './cities/addedNames';
+import { listAddedRegionNames } from './cities/addedRegionNames';
 import { addChineseDivisions, type ChineseProvince } from './cities/chineseDivisions';
 import { getRankingPopulation, listNameEntries } from './cities/cityNames';
 import { readCountryNames } from './cities/countryNames';
@@ -48,42 +49,46 @@ function addCommonNames(cities: SourceCity[]): void {
   }
 }
 
+function listCountryNames(countryCode: string): string[] {
+  return [
+    countryCode,
+    ...countryNamesByLanguage.map(names => names[countryCode]),
+    ...(ADDED_COUNTRY_NAMES[countryCode] ?? []),
+  ];
+}
+
 function buildAreaColumns(cities: SourceCity[], provinces: ChineseProvince[]): AreaColumns {
   const areas: Area[] = [];
   const entries: NameEntry[] = [];
-  const areaIndexesByKey = new Map<string, number>();
+  const areaIndexes: Record<string, Record<string, number>> = {};
 
-  function registerArea(area: Area, names: string[]): number {
-    const key = `${area.countryCode} ${area.name}`;
-    const target = areaIndexesByKey.get(key) ?? areas.length;
-    if (target === areas.length) {
-      areaIndexesByKey.set(key, target);
-      areas.push(area);
+  function registerArea(area: Area, names: string[]): void {
+    const indexesByName = (areaIndexes[area.countryCode] ??= {});
+    if (!(area.name in indexesByName)) {
+      const target = areas.push(area) - 1;
+      indexesByName[area.name] = target;
       entries.push(...[...new Set(names)].map(name => ({ name, target, weight: 1 })));
     }
-    return target;
   }
 
-  const countryIndexes = cities.map(({ countryCode }) =>
-    registerArea({ countryCode, name: '' }, [
-      countryCode,
-      ...countryNamesByLanguage.map(names => names[countryCode]),
-      ...(ADDED_COUNTRY_NAMES[countryCode] ?? []),
-    ]),
+  const citiesByCountry = [...cities].sort((first, second) =>
+    first.countryCode.localeCompare(second.countryCode, 'en'),
   );
-  const regionIndexes = cities.map(({ countryCode, regionCode, regionName }) => {
+  for (const { countryCode, regionCode, regionName } of citiesByCountry) {
     const province = provinces.find(item => countryCode === 'CN' && item.regionName === regionName);
-    return registerArea({ countryCode, name: regionName, chineseName: province?.chineseName }, [
+    registerArea({ countryCode, name: '' }, listCountryNames(countryCode));
+    registerArea({ countryCode, name: regionName, chineseName: province?.chineseName }, [
       regionName,
       ...(countryCode === 'US' ? [regionCode] : []),
       ...(province?.addressNames ?? []),
+      ...listAddedRegionNames(countryCode, regionName),
     ]);
-  });
+  }
   return {
     areas,
     areaNameIndex: packNameIndex(sortNameEntries(entries)),
-    countryIndexes: packIntegers(countryIndexes),
-    regionIndexes: packIntegers(regionIndexes),
+    countryIndexes: packIntegers(cities.map(city => areaIndexes[city.countryCode][''])),
+    regionIndexes: packIntegers(cities.map(city => areaIndexes[city.countryCode][city.regionName])),
   };
 }
 

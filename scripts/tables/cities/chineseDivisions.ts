@@ -12,6 +12,8 @@ export type ChineseProvince = {
 
 /** Division codes from 71 are Taiwan, Hong Kong and Macao, whose GeoNames rows are all kept. */
 const FIRST_NON_MAINLAND_CODE = '71';
+/** Listed under Quanzhou, but Kinmen has its own row, in the zone Asia/Taipei. */
+const KINMEN_CODE = '350527';
 const MUNICIPALITY_REGION_NAMES: Record<string, string> = {
   11: 'Beijing',
   12: 'Tianjin',
@@ -27,7 +29,8 @@ const AUTONOMOUS_DIVISION_NAME =
 
 function listDivisions(divisions: Record<string, string>, codePrefix: string): [string, string][] {
   return Object.entries(divisions).filter(
-    ([code]) => code.startsWith(codePrefix) && code < FIRST_NON_MAINLAND_CODE,
+    ([code]) =>
+      code.startsWith(codePrefix) && code < FIRST_NON_MAINLAND_CODE && code !== KINMEN_CODE,
   );
 }
 

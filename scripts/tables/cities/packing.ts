@@ -1,4 +1,4 @@
-import type { NameIndex } from '../../../src/features/places/nameIndex';
+import { KEY_SAMPLE_INTERVAL, type NameIndex } from '../../../src/features/places/nameIndex';
 import {
   PACKED_BLOCK_SIZE,
   PACKED_ITEM_TERMINATOR,
@@ -50,6 +50,9 @@ export function packNameIndex(sortedEntries: NameEntry[]): NameIndex {
   }
   return {
     names: packList(sortedEntries.map(entry => entry.name)),
+    sampledKeys: sortedEntries
+      .filter((_, index) => index % KEY_SAMPLE_INTERVAL === 0)
+      .map(entry => createSearchKey(entry.name)),
     targets: packIntegers(sortedEntries.map(entry => entry.target)),
     weights: packIntegers(weights),
     blockMaxWeights: packIntegers(blockMaxWeights),

@@ -36,6 +36,7 @@ export type CityTable = {
   countryIndexes: string;
   locatedCityCount: number;
   tzNames: string[];
+  /** Each country is followed by its regions. */
   areas: Area[];
   /** ASCII names, then all others. Hermes stores a string with any other character as UTF-16. */
   cityNameIndexes: [NameIndex, NameIndex];

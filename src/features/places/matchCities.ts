@@ -20,12 +20,19 @@ export function findAreas(key: string, match: 'exact' | 'prefix'): Set<number> {
   return areaIndexes;
 }
 
-/** Returns a predicate that is true for the cities of the given countries and regions. */
-export function createAreaFilter(areaIndexes: Set<number>): (cityIndex: number) => boolean {
-  const { countryIndexes, regionIndexes } = loadCityTable();
-  return cityIndex =>
-    areaIndexes.has(countryIndexes.charCodeAt(cityIndex)) ||
-    areaIndexes.has(regionIndexes.charCodeAt(cityIndex));
+/** Returns a flag per area: 1 for each of areaIndexes, and for the regions of its countries. */
+export function createAreaFlags(areaIndexes: Set<number>): Uint8Array {
+  const { areas } = loadCityTable();
+  const areaFlags = new Uint8Array(areas.length);
+  for (const areaIndex of areaIndexes) {
+    const { name, countryCode } = areas[areaIndex];
+    let endIndex = areaIndex + 1;
+    while (name === '' && areas[endIndex]?.countryCode === countryCode) {
+      endIndex++;
+    }
+    areaFlags.fill(1, areaIndex, endIndex);
+  }
+  return areaFlags;
 }
 
 /** Inserts match into matches, which stays sorted by score, bounded, and unique by city. */
@@ -51,32 +58,31 @@ export function matchCities(key: string, areaIndexes?: Set<number>): CityMatch[]
   if (key === '' || areaIndexes?.size === 0) {
     return matches;
   }
-  const { cityNameIndexes } = loadCityTable();
-  const isInAreas = areaIndexes && createAreaFilter(areaIndexes);
+  const { cityNameIndexes, regionIndexes } = loadCityTable();
+  const areaFlags = areaIndexes && createAreaFlags(areaIndexes);
   // Metro turns each use of an import into a require call, which is too slow for this loop.
   const blockSize = PACKED_BLOCK_SIZE;
   let scoreThreshold = 0;
   for (const index of cityNameIndexes) {
     const { start, exactEnd, end } = findNameRange(index, key);
     const { targets, weights, blockMaxWeights } = index;
-    for (let nameIndex = start; nameIndex < end; nameIndex++) {
-      const bonus = nameIndex < exactEnd ? EXACT_MATCH_BONUS : 0;
-      const isBlockStart = nameIndex % blockSize === 0;
-      if (
-        isBlockStart &&
-        blockMaxWeights.charCodeAt(nameIndex / blockSize) + bonus <= scoreThreshold
-      ) {
-        nameIndex += blockSize - 1;
+    const getBonus = (nameIndex: number): number => (nameIndex < exactEnd ? EXACT_MATCH_BONUS : 0);
+    for (let blockStart = start - (start % blockSize); blockStart < end; blockStart += blockSize) {
+      const maxScore = blockMaxWeights.charCodeAt(blockStart / blockSize) + getBonus(blockStart);
+      if (maxScore <= scoreThreshold) {
         continue;
       }
-      const score = weights.charCodeAt(nameIndex) + bonus;
-      if (score <= scoreThreshold) {
-        continue;
-      }
-      const cityIndex = targets.charCodeAt(nameIndex);
-      if (!isInAreas || isInAreas(cityIndex)) {
-        insertMatch(matches, { cityIndex, score, index, nameIndex });
-        scoreThreshold = matches[MAX_RESULT_COUNT - 1]?.score ?? 0;
+      const blockEnd = Math.min(end, blockStart + blockSize);
+      for (let nameIndex = Math.max(start, blockStart); nameIndex < blockEnd; nameIndex++) {
+        const cityIndex = targets.charCodeAt(nameIndex);
+        if (areaFlags && !areaFlags[regionIndexes.charCodeAt(cityIndex)]) {
+          continue;
+        }
+        const score = weights.charCodeAt(nameIndex) + getBonus(nameIndex);
+        if (score > scoreThreshold) {
+          insertMatch(matches, { cityIndex, score, index, nameIndex });
+          scoreThreshold = matches[MAX_RESULT_COUNT - 1]?.score ?? 0;
+        }
       }
     }
   }

@@ -35,11 +35,43 @@ describe('searchCities', () => {
     ['paris texas', 'Texas'],
     ['london, kanada', 'Ontario'],
     ['london, can', 'Ontario'],
+    ['Miami FL USA', 'Florida'],
+    ['Mt Vernon NY', 'New York'],
+    ['Recife-PE', 'Pernambuco'],
+    ['Torino (TO)', 'Piedmont'],
+    ['Victoria BC', 'British Columbia'],
+    ['Campinas/SP', 'São Paulo'],
+    ['Santa Maria - RS', 'Rio Grande do Sul'],
+    ['Канада, Лондон', 'Ontario'],
+    ['神奈川県横浜市', 'Kanagawa'],
+    ['경기도 수원시', 'Gyeonggi-do'],
+    ['Jawa Barat', 'West Java'],
     ['辽宁 朝阳', '辽宁省'],
     ['朝阳，北京', '北京市'],
     ['中国山东省菏泽市曹县', '山东省'],
   ])('"%s" selects the city in %s', (query, regionName) => {
     expect(searchCities(query)[0].regionName).toBe(regionName);
+  });
+
+  test.each([
+    ['г. Москва', 'Moscow'],
+    ['Kab. Bogor', 'Bogor'],
+    ['TP. Đà Nẵng', 'Da Nang'],
+    ['จังหวัดนนทบุรี', 'Mueang Nonthaburi'],
+  ])('ignores the division type in "%s"', (query, latinName) => {
+    expect(searchCities(query)[0]).toMatchObject({ latinName });
+  });
+
+  test.each([
+    ['台北市大安區', 'Taipei'],
+    ['서울특별시 강남구', 'Seoul'],
+    ['Paris 15e', 'Paris'],
+  ])('finds the city of the unlisted district "%s"', (query, latinName) => {
+    expect(searchCities(query)[0]).toMatchObject({ latinName });
+  });
+
+  test('gives Kinmen only the zone of Taipei', () => {
+    expect(searchCities('金門縣')).toMatchObject([{ tzName: 'Asia/Taipei' }]);
   });
 
   test('returns the coordinates and zone of a city', () => {
@@ -49,7 +81,7 @@ describe('searchCities', () => {
   });
 
   test('ignores a qualifier that it does not know', () => {
-    expect(searchCities('Sydney, NSW')[0].countryCode).toBe('AU');
+    expect(searchCities('Sydney, Bondi')[0].countryCode).toBe('AU');
   });
 
   test.each(['Bombay', '臺北', '台北'])('shows the name %s as it was typed', query => {
@@ -76,9 +108,12 @@ describe('searchCities', () => {
     ).toHaveLength(1);
   });
 
-  test.each(['', '  ', ',', '.*', '|', 'zzzzqqq'])('finds nothing for "%s"', query => {
-    expect(searchCities(query)).toEqual([]);
-  });
+  test.each(['', '  ', ',', '.*', '|', 'zzzzqqq', 'Santa Zzzzqqq'])(
+    'finds nothing for "%s"',
+    query => {
+      expect(searchCities(query)).toEqual([]);
+    },
+  );
 
   test('finds any city by its name and region', () => {
     const cityIndex = fc.nat(loadCityTable().latitudes.length - 1);

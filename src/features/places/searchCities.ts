@@ -1,7 +1,7 @@
 import { foldText } from '../text';
-import { readChineseName, readCity, type City } from './cityTable';
+import { loadCityTable, readChineseName, readCity, type City } from './cityTable';
 import {
-  createAreaFilter,
+  createAreaFlags,
   findAreas,
   listLargestCities,
   matchCities,
@@ -10,6 +10,7 @@ import {
 } from './matchCities';
 import { WEIGHT_PER_DECADE } from './nameIndex';
 import { readPackedItem } from './packedList';
+import { listQueryVariants } from './queryVariants';
 import { isChineseText, createSearchKey } from './searchKey';
 
 const MAX_AREA_WORD_COUNT = 3;
@@ -17,13 +18,10 @@ const MIN_LISTED_AREA_KEY_LENGTH = 4;
 const MIN_AREA_CITY_COUNT = 3;
 /** Search keys have no spaces; this ranks George Town above Georgetown for "george town". */
 const SAME_SPELLING_BONUS = 0.7 * WEIGHT_PER_DECADE;
-/** "City", "county" and "district" in English, Chinese, Japanese and (decomposed) Korean. */
-const ADMINISTRATIVE_SUFFIX = new RegExp(foldText('(city|[市县区镇町]|특별시|광역시|시|군)$'));
 
 /** Matches "springfield, illinois, usa". The first qualifier that leaves any city applies. */
-function matchQualifiedName(name: string, qualifiers: string[]): CityMatch[] {
-  const key = createSearchKey(name);
-  for (const areaKey of qualifiers.map(createSearchKey)) {
+function matchQualifiedName(key: string, areaKeys: string[]): CityMatch[] {
+  for (const areaKey of areaKeys) {
     for (const match of ['exact', 'prefix'] as const) {
       const matches = matchCities(key, findAreas(areaKey, match));
       if (matches.length > 0) {
@@ -34,21 +32,23 @@ function matchQualifiedName(name: string, qualifiers: string[]): CityMatch[] {
   return [];
 }
 
-/** Matches "george town malaysia": the last words name a country or region. */
-function matchTrailingArea(foldedQuery: string): CityMatch[] {
-  const words = foldedQuery.split(' ').filter(word => createSearchKey(word) !== '');
-  for (let count = Math.min(MAX_AREA_WORD_COUNT, words.length - 1); count > 0; count--) {
-    const matches = matchQualifiedName(words.slice(0, -count).join(''), [
-      words.slice(-count).join(''),
-    ]);
+/** Matches "george town malaysia" and "miami fl usa": the last words name areas. */
+function matchTrailingArea(wordKeys: string[]): CityMatch[] {
+  for (let count = Math.min(MAX_AREA_WORD_COUNT, wordKeys.length - 1); count > 0; count--) {
+    const nameKeys = wordKeys.slice(0, -count);
+    const areaKey = wordKeys.slice(-count).join('');
+    const matches = matchQualifiedName(nameKeys.join(''), [areaKey]);
     if (matches.length > 0) {
       return matches;
+    }
+    if (findAreas(areaKey, 'exact').size > 0) {
+      return matchTrailingArea(nameKeys);
     }
   }
   return [];
 }
 
-/** Matches "山东省菏泽市曹县": Chinese addresses name the larger areas first. */
+/** Matches "山东省菏泽市曹县": Chinese and Japanese addresses name the larger areas first. */
 function matchLeadingArea(key: string): CityMatch[] {
   if (!isChineseText(key)) {
     return [];
@@ -64,18 +64,26 @@ function matchLeadingArea(key: string): CityMatch[] {
   return [];
 }
 
+function splitIntoKeys(text: string, separator: RegExp): string[] {
+  return text
+    .split(separator)
+    .map(createSearchKey)
+    .filter(key => key !== '');
+}
+
 /** Returns the matches of the first matcher that has any. */
-function matchQuery(foldedQuery: string): CityMatch[] {
-  const [name = '', ...qualifiers] = foldedQuery
-    .split(/[,、]/)
-    .filter(part => createSearchKey(part) !== '');
-  const key = createSearchKey(foldedQuery);
+function matchQuery(queryVariant: string): CityMatch[] {
+  const [nameKey = '', ...qualifierKeys] = splitIntoKeys(queryVariant, /,/);
+  const wordKeys = splitIntoKeys(queryVariant, /[, ]/);
+  const [firstWordKey = '', ...otherWordKeys] = wordKeys;
+  const key = wordKeys.join('');
   const matchers = [
-    () => matchQualifiedName(name, qualifiers),
+    () => matchQualifiedName(nameKey, qualifierKeys),
     () => matchCities(key),
     () => matchLeadingArea(key),
-    () => matchTrailingArea(name),
-    () => matchCities(createSearchKey(name).replace(ADMINISTRATIVE_SUFFIX, '')),
+    () => matchTrailingArea(wordKeys),
+    // "Россия, Москва" and "경기도 수원".
+    () => matchCities(otherWordKeys.join(''), findAreas(firstWordKey, 'exact')),
   ];
   for (const runMatcher of matchers) {
     const matches = runMatcher();
@@ -110,7 +118,9 @@ function readAreaCities(matches: CityMatch[], query: string): City[] {
     return [];
   }
   const areaIndexes = findAreas(key, 'exact');
-  if (matches.map(match => match.cityIndex).some(createAreaFilter(areaIndexes))) {
+  const areaFlags = createAreaFlags(areaIndexes);
+  const { regionIndexes } = loadCityTable();
+  if (matches.some(match => areaFlags[regionIndexes.charCodeAt(match.cityIndex)])) {
     return [];
   }
   return listLargestCities(areaIndexes)
@@ -123,6 +133,15 @@ function readAreaCities(matches: CityMatch[], query: string): City[] {
  * The name of a country or region ("Sabah", "山东") also lists its largest cities.
  */
 export function searchCities(query: string): City[] {
-  const matches = matchQuery(foldText(query));
-  return [...readMatchedCities(matches, query.trim()), ...readAreaCities(matches, query)];
+  for (const variant of listQueryVariants(query)) {
+    const matches = matchQuery(variant);
+    const cities = [
+      ...readMatchedCities(matches, query.trim()),
+      ...readAreaCities(matches, variant),
+    ];
+    if (cities.length > 0) {
+      return cities;
+    }
+  }
+  return [];
 }

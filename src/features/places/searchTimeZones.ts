@@ -27,7 +27,7 @@ export function searchTimeZones(query: string): string[] {
   const rankedMatches = [
     ...namedZones.filter(entry => entry.key === key || entry.lastSegmentKey === key),
     ...namedZones.filter(entry => entry.lastSegmentKey.startsWith(key)),
-    ...searchCities(query),
+    ...(query.includes('/') ? [] : searchCities(query)),
     ...namedZones,
   ];
   return [...new Set(rankedMatches.map(match => match.tzName))].slice(0, MAX_RESULT_COUNT);
