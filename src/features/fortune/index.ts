@@ -11,6 +11,7 @@ export {
 export {
   computeMonthlyFortune,
   computeYearlyFortune,
+  computeYearlyTotal,
   groupYearsByLuckCycle,
   listTrendFortunes,
 } from './periodFortunes';

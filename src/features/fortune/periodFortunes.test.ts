@@ -2,7 +2,12 @@ import { createBirth } from '../../../test/support/births';
 import { sampleCharts } from '../../../test/support/sampleCharts';
 import { computeChart } from '../chart';
 import { formatPillar } from '../cycle';
-import { computeYearlyFortune, groupYearsByLuckCycle, listTrendFortunes } from './periodFortunes';
+import {
+  computeYearlyFortune,
+  computeYearlyTotal,
+  groupYearsByLuckCycle,
+  listTrendFortunes,
+} from './periodFortunes';
 import { scorePillar } from './scorePillar';
 import type { Fortune } from './types';
 
@@ -62,4 +67,8 @@ test('the year index lists each year once, in order from the birth', () => {
     expect(solarYears.length).toBeGreaterThanOrEqual(100);
     expect(solarYears).toEqual(solarYears.map((_, index) => natalChart.solarYear + index));
   }
+});
+
+test.each([1991, 2027])('computeYearlyTotal equals the total of the fortune of %d', solarYear => {
+  expect(computeYearlyTotal(chart, solarYear)).toBe(computeYearlyFortune(chart, solarYear).total);
 });

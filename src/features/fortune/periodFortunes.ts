@@ -1,7 +1,7 @@
 import { getCalendarDay, listSolarMonths, parseDayNumber, type SolarMonth } from '../calendar';
 import { findLuckCycle, type Chart, type LuckCycle } from '../chart';
 import { getYearPillar } from '../cycle';
-import { scorePillar } from './scorePillar';
+import { computePillarTotal, scorePillar } from './scorePillar';
 import type { LoveStar, MonthlyFortune, YearGroup, YearlyFortune } from './types';
 
 /** Returns the middle of the year that starts at Lichun, about 4 February, of solarYear. */
@@ -42,6 +42,10 @@ export function computeYearlyFortune(
 ): YearlyFortune {
   const luckCycle = findYearLuckCycle(chart, solarYear);
   return { ...scorePillar(chart, getYearPillar(solarYear), loveStar, luckCycle), solarYear };
+}
+
+export function computeYearlyTotal(chart: Chart, solarYear: number): number {
+  return computePillarTotal(chart, getYearPillar(solarYear), findYearLuckCycle(chart, solarYear));
 }
 
 /** Returns every year from the birth to the end of the last luck cycle, each in one group. */

@@ -7,7 +7,12 @@ import { getLoveRule, getRulerInfluence, listCautionInfluences } from './tenGodI
 import type { Factor, Fortune, Influence, LoveStar, ScoreKind, Tone } from './types';
 import { BASE_SCORE, MAX_SCORE, MIN_HIGH_SCORE, MIN_STEADY_SCORE } from './weights';
 
-function listPillarInfluences(chart: Chart, pillar: Pillar, loveStar: LoveStar): Influence[] {
+function listInfluences(
+  chart: Chart,
+  pillar: Pillar,
+  loveStar: LoveStar,
+  luckPillar: Pillar | null,
+): Influence[] {
   const { stem, branch } = readPillar(chart, pillar);
   const loveRule = getLoveRule(chart, loveStar);
   return [
@@ -19,10 +24,14 @@ function listPillarInfluences(chart: Chart, pillar: Pillar, loveStar: LoveStar):
     ...listBalanceInfluences(chart, stem),
     ...listRelationInfluences(chart, pillar),
     ...listStarInfluences(chart, pillar),
+    ...listLuckInfluences(chart, luckPillar),
   ];
 }
 
-function listLuckInfluences(chart: Chart, luckPillar: Pillar): Influence[] {
+function listLuckInfluences(chart: Chart, luckPillar: Pillar | null): Influence[] {
+  if (!luckPillar) {
+    return [];
+  }
   const { stem, branch } = readPillar(chart, luckPillar);
   return [
     getElementInfluence(chart, 'luck_stem_element', stem),
@@ -57,6 +66,15 @@ export function getTone(score: number): Tone {
   return score >= MIN_STEADY_SCORE ? 'steady' : 'low';
 }
 
+/** Equals scorePillar's total, on which loveStar has no effect, without scoring the five areas. */
+export function computePillarTotal(
+  chart: Chart,
+  pillar: Pillar,
+  luckPillar: Pillar | null,
+): number {
+  return computeScore(selectFactors(listInfluences(chart, pillar, 'auto', luckPillar), 'total'));
+}
+
 /** Scores the pillar of a day, a month or a year against a chart. A day has no luckPillar. */
 export function scorePillar(
   chart: Chart,
@@ -64,10 +82,7 @@ export function scorePillar(
   loveStar: LoveStar,
   luckPillar: Pillar | null = null,
 ): Fortune {
-  const influences = [
-    ...listPillarInfluences(chart, pillar, loveStar),
-    ...(luckPillar ? listLuckInfluences(chart, luckPillar) : []),
-  ];
+  const influences = listInfluences(chart, pillar, loveStar, luckPillar);
   const factors = selectFactors(influences, 'total');
   const areaFactors = mapAreas(area => selectFactors(influences, area));
   return {

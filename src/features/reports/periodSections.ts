@@ -2,7 +2,7 @@ import { analyzeTransit, type Chart, type LuckCycle } from '../chart';
 import { getLifeStageIndex, STEM_COUNT, type Pillar } from '../cycle';
 import {
   AREAS,
-  computeYearlyFortune,
+  computeYearlyTotal,
   getTone,
   groupYearsByLuckCycle,
   type MonthlyFortune,
@@ -27,7 +27,7 @@ function composeCycle(chart: Chart, luckCycle: LuckCycle, solarYears: number[]):
     kind: 'cycle',
     luckCycle,
     tone,
-    bestYear: findExtremes(solarYears, year => computeYearlyFortune(chart, year).total).highest,
+    bestYear: findExtremes(solarYears, year => computeYearlyTotal(chart, year)).highest,
     paragraphs: [{ key: `natal.cycles.${pillar.tenGod}` }],
     question: selectQuestion(chart, pillar),
     termIds: [`tenGod.${pillar.tenGod}`, getTermId('branch', pillar.branch)],
