@@ -42,6 +42,8 @@ declare module 'lunar-javascript' {
   }
 
   export class Lunar {
+    static fromYmd(year: number, month: number, day: number): Lunar;
+    getSolar(): Solar;
     getYear(): number;
     /** Negative for a leap month. */
     getMonth(): number;
@@ -65,6 +67,7 @@ declare module 'lunar-javascript' {
 
   export class LunarYear {
     static fromYear(year: number): LunarYear;
+    getJieQiJulianDays(): number[];
     getLeapMonth(): number;
     getMonthsInYear(): { getDayCount(): number; getFirstJulianDay(): number }[];
   }
