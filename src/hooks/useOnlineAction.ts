@@ -1,18 +1,18 @@
 import { useMutation } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useRef } from 'react';
 import { BackendError, toBackendError } from '../services/firebase/errors';
 import { useFailureMessage } from './useFailureMessage';
 import { useServices } from './useServices';
 
 export type OnlineAction<Input, Result> = {
-  /** Never rejects. Resolves to undefined on failure. */
-  run: (input: Input) => Promise<Result | undefined>;
+  /** Never rejects: resolves to undefined on failure. While a call is pending, returns its promise. */
+  runAction: (input: Input) => Promise<Result | undefined>;
   isPending: boolean;
   isSuccess: boolean;
   result: Result | undefined;
   error: BackendError | null;
   errorMessage: string | null;
-  reset: () => void;
+  resetAction: () => void;
 };
 
 /** Tracks an action that needs a connection. Offline, it fails at once without calling action. */
@@ -39,10 +39,19 @@ export function useOnlineAction<Input = void, Result = void>(
       }
     },
   });
-  const run = useCallback(
-    (input: Input) => mutateAsync(input).catch(() => undefined),
+  // isPending is rendered asynchronously, too late to disable a button for the second of two taps.
+  const pendingResultRef = useRef<Promise<Result | undefined> | null>(null);
+  const runAction = useCallback(
+    (input: Input) => {
+      pendingResultRef.current ??= mutateAsync(input)
+        .catch(() => undefined)
+        .finally(() => {
+          pendingResultRef.current = null;
+        });
+      return pendingResultRef.current;
+    },
     [mutateAsync],
   );
   const errorMessage = useFailureMessage(error?.reason ?? null);
-  return { run, isPending, isSuccess, result: data, error, errorMessage, reset };
+  return { runAction, isPending, isSuccess, result: data, error, errorMessage, resetAction: reset };
 }

@@ -4,7 +4,14 @@ import { readLedgerSummary } from '../../dev/emulatorAdmin';
 import { getUserCollection } from '../../functions/src/documents';
 import { FakeCamera } from '../fakes/FakeCamera';
 import { renderPhoto } from '../support/generatedPhotos';
-import { openTile, pressControl, relaunchApp, renderSignedInApp, t } from '../support/renderApp';
+import {
+  doublePressControl,
+  openTile,
+  pressControl,
+  relaunchApp,
+  renderSignedInApp,
+  t,
+} from '../support/renderApp';
 
 const SUBMIT_LABEL = 'Get reading · 100 points';
 
@@ -59,6 +66,16 @@ describe('submitting a palm photo', () => {
     expect(await screen.findByLabelText(t('photo:result.overlayLabel'))).toBeOnTheScreen();
     expect(screen.getByText(/for cultural reference and entertainment only/)).toBeOnTheScreen();
     expect([...services.storage.values.values()].join()).not.toMatch(/\/9j\/|aspectRatio/);
+  });
+
+  test('with a double tap is charged once', async () => {
+    const { account, services } = await openPalmCapture({ pointBalance: 200 });
+    await choosePhoto(services, await renderPhoto('palm'));
+
+    await doublePressControl(SUBMIT_LABEL);
+
+    await screen.findByLabelText(t('photo:result.overlayLabel'));
+    expect(await readLedgerSummary(account.uid)).toMatchObject({ pointBalance: 100 });
   });
 
   test('without a palm in it asks for a retake, which returns to the camera', async () => {

@@ -11,6 +11,12 @@ export async function pressControl(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
+export async function doublePressControl(name) {
+  const control = await screen.findByRole('button', { name, disabled: false });
+  fireEvent.press(control);
+  fireEvent.press(control);
+}
+
 export async function fillField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }

@@ -69,7 +69,7 @@ export function useSignInForm({ mode, values, onChangeValues }: SignInInput): Si
       // The keyboard would cover the result on a short screen.
       Keyboard.dismiss();
       setLastMethod(method);
-      void request.run(method);
+      void request.runAction(method);
     }
   }
 

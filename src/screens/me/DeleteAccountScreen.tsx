@@ -35,7 +35,7 @@ export function DeleteAccountScreen(): ReactElement {
       variant: 'danger',
     });
     if (isConfirmed) {
-      await deletion.run();
+      await deletion.runAction();
     }
   }
 

@@ -25,7 +25,7 @@ export function useReportUnlock({
   const requestConfirmation = useConfirm();
   const isMember = useAccount()?.isMember;
   const { pointBalance, pendingPoints } = usePoints();
-  const { run, isPending, errorMessage } = useOnlineAction(useBackend().spendPoints);
+  const { runAction, isPending, errorMessage } = useOnlineAction(useBackend().spendPoints);
   // spendPoints flushes queued claims first, so pending points count towards the price.
   const remainingPoints = pointBalance + pendingPoints - REPORT_PRICE_POINTS;
 
@@ -54,7 +54,7 @@ export function useReportUnlock({
   async function requestUnlock(): Promise<void> {
     const confirmation = getConfirmation();
     if (!confirmation || (await requestConfirmation(confirmation))) {
-      await run(reportKey);
+      await runAction(reportKey);
     }
   }
 

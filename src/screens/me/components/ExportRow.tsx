@@ -16,7 +16,7 @@ export function ExportRow(): ReactElement {
   const { colors } = useTheme();
   const { clock, sharing } = useServices();
   const account = useActiveAccount();
-  const { run, isPending, errorMessage } = useOnlineAction(async () => {
+  const { runAction, isPending, errorMessage } = useOnlineAction(async () => {
     if (account) {
       const json = await exportAccountData(account, clock.getNow());
       await sharing.shareJsonFile(`jiazi-${getLocalDate(clock)}.json`, json);
@@ -29,7 +29,7 @@ export function ExportRow(): ReactElement {
         title={t('settings.export')}
         subtitle={t('settings.exportDescription')}
         trailing={isPending && <ActivityIndicator color={colors.primary} />}
-        onPress={isPending ? undefined : run}
+        onPress={isPending ? undefined : runAction}
       />
       {errorMessage !== null && <Notice tone="error" message={errorMessage} />}
     </>

@@ -13,13 +13,13 @@ type Props = { billing: Billing; products: ShopProduct[] };
 export function ProductList({ billing, products }: Props): ReactElement {
   const { t } = useTranslation('points');
   const [selectedProductId, setSelectedProductId] = useState<ProductId | null>(null);
-  const { run, isPending, result, error } = useOnlineAction((productId: ProductId) =>
+  const { runAction, isPending, result, error } = useOnlineAction((productId: ProductId) =>
     billing.purchase(productId),
   );
 
   function buyProduct(productId: ProductId): void {
     setSelectedProductId(productId);
-    void run(productId);
+    void runAction(productId);
   }
 
   return (

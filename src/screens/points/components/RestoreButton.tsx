@@ -10,7 +10,12 @@ type Props = { billing: Billing };
 
 export function RestoreButton({ billing }: Props): ReactElement {
   const { t } = useTranslation('points');
-  const { run, isPending, result: restoredCount, error } = useOnlineAction(() => billing.restore());
+  const {
+    runAction,
+    isPending,
+    result: restoredCount,
+    error,
+  } = useOnlineAction(() => billing.restore());
   return (
     <>
       <Button
@@ -18,7 +23,7 @@ export function RestoreButton({ billing }: Props): ReactElement {
         size="medium"
         label={t('restore.action')}
         isLoading={isPending}
-        onPress={run}
+        onPress={runAction}
       />
       {restoredCount !== undefined && (
         <ResultNotice

@@ -36,7 +36,7 @@ export function RewardedAdCard({ ads }: Props): ReactElement {
         label={t('ads.action', { points: AWARD_POINTS.ad })}
         isDisabled={remainingCount === 0}
         isLoading={adAction.isPending}
-        onPress={adAction.run}
+        onPress={adAction.runAction}
       />
       {noticeKey && (
         <ResultNotice message={t(`ads.${noticeKey}`)} isSuccess={noticeKey === 'rewarded'} />

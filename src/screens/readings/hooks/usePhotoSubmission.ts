@@ -28,8 +28,8 @@ export function usePhotoSubmission(kind: PhotoReadingKind): PhotoSubmission {
   const { t } = useTranslation('photo');
   const language = useLanguage();
   const { submitReading } = useBackend();
-  const { run, reset, isPending, result, error, errorMessage } = useOnlineAction((photo: Photo) =>
-    submitReading({ kind, image: photo.base64, language }),
+  const { runAction, resetAction, isPending, result, error, errorMessage } = useOnlineAction(
+    (photo: Photo) => submitReading({ kind, image: photo.base64, language }),
   );
 
   function getState(): SubmissionState {
@@ -52,5 +52,5 @@ export function usePhotoSubmission(kind: PhotoReadingKind): PhotoSubmission {
     return { status: isPending ? 'sending' : 'idle' };
   }
 
-  return { state: getState(), submitPhoto: run, resetSubmission: reset };
+  return { state: getState(), submitPhoto: runAction, resetSubmission: resetAction };
 }
