@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getUserCollection } from '../../functions/src/documents';
 import {
+  doublePressControl,
   fillField,
   openTile,
   pressControl,
@@ -86,4 +87,15 @@ test('a comparison takes three distinct names', async () => {
 
   expect(screen.getAllByRole('checkbox')).toHaveLength(3);
   expect(screen.queryByRole('button', { name: t('names:compare.add') })).toBeNull();
+});
+
+test('a double tap on a saved name opens it once', async () => {
+  await openNameForm();
+  await submitName('陈云');
+  await pressControl('Back');
+
+  await doublePressControl(/^(?!Delete).*陈云/);
+  await pressControl('Back');
+
+  expect(screen.getByLabelText(t('names:form.label'))).toBeOnTheScreen();
 });

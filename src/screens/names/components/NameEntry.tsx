@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import Columns3 from 'lucide-react-native/icons/columns-3';
 import Signature from 'lucide-react-native/icons/signature';
 import type { ReactElement } from 'react';
@@ -7,6 +7,7 @@ import { Chip } from '../../../components/atoms/Chip';
 import { EmptyState } from '../../../components/molecules/EmptyState';
 import { SectionTitle } from '../../../components/molecules/SectionTitle';
 import { ListScreen } from '../../../components/organisms/ListScreen';
+import { usePushRoute } from '../../../hooks/usePushRoute';
 import { useNameReadings } from '../hooks/useNameReadings';
 import { NameForm } from './NameForm';
 import { NameRow } from './NameRow';
@@ -15,11 +16,12 @@ import { NameRow } from './NameRow';
 export function NameEntry(): ReactElement {
   const { t } = useTranslation('names');
   const navigation = useNavigation();
+  const pushRoute = usePushRoute();
   const { readings, saveName } = useNameReadings();
 
   function openReading(readingId: string): void {
     // navigate() would replace the parameters of this route, and Back would skip the form.
-    navigation.dispatch(StackActions.push('NameAnalysis', { readingId }));
+    pushRoute('NameAnalysis', { readingId });
   }
 
   return (

@@ -1,4 +1,3 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import House from 'lucide-react-native/icons/house';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,11 +6,12 @@ import { ListRow } from '../../../../components/molecules/ListRow';
 import { SectionTitle } from '../../../../components/molecules/SectionTitle';
 import { findMountain } from '../../../../features/compass';
 import { useCompassLabels } from '../../../../hooks/useCompassLabels';
+import { usePushRoute } from '../../../../hooks/usePushRoute';
 import { useSortedHomes } from '../../hooks/useSortedHomes';
 
 export function SavedHomeList(): ReactElement | null {
   const { t } = useTranslation('compass');
-  const navigation = useNavigation();
+  const pushRoute = usePushRoute();
   const { formatDegrees, getPalaceName } = useCompassLabels();
   const homes = useSortedHomes();
   if (homes.length === 0) {
@@ -32,7 +32,7 @@ export function SavedHomeList(): ReactElement | null {
             getPalaceName(findMountain(facingDegrees).direction),
             t('period.value', { period }),
           ].join(' · ')}
-          onPress={() => navigation.dispatch(StackActions.push('FlyingStars', { homeId: id }))}
+          onPress={() => pushRoute('FlyingStars', { homeId: id })}
         />
       ))}
     </>
