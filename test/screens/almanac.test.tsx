@@ -1,6 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getTermKeys } from '../../src/features/glossary';
-import { openTile, pressControl, renderSignedInApp, t } from '../support/renderApp';
+import { fillBirth } from '../support/onboarding';
+import {
+  fillField,
+  openTab,
+  openTile,
+  pressControl,
+  renderSignedInApp,
+  t,
+} from '../support/renderApp';
 
 /** Opens the almanac offline on 2027-01-08 in UTC−5. The seeded user is Mei, a Horse. */
 async function openAlmanac() {
@@ -120,4 +128,40 @@ test('a thirteenth participant cannot be added', async () => {
 
   expect(screen.getByRole('checkbox', { name: 'Mei (Horse)' })).toBeDisabled();
   expect(screen.getByText(t('almanac:participants.full'))).toBeOnTheScreen();
+});
+
+test('an open search follows a change to the birth date of a participant', async () => {
+  await openSearch(['Mei (Horse)', 'Ox']);
+  await pressControl(t('common:actions.done'));
+
+  await openTab('MeTab');
+  await pressControl(/Edit profile/);
+  await fillField('Year', '1984');
+  await pressControl('Save');
+  await openTab('AlmanacTab');
+
+  // 1984 is a Rat year.
+  expect(await screen.findByRole('button', { name: 'Show 76 dates' })).toBeOnTheScreen();
+});
+
+test('an open search drops a participant who is deleted', async () => {
+  await openSearch([]);
+  await pressControl(t('common:actions.done'));
+  await openTab('MeTab');
+  await pressControl(/Saved people/);
+  await pressControl('Add a person');
+  await fillBirth({ name: 'An' });
+  await pressControl('Save');
+  await openTab('AlmanacTab');
+  await pressControl(t('almanac:participants.add'));
+  await pressControl('An (Horse)', 'checkbox');
+  await pressControl(t('common:actions.done'));
+
+  await openTab('MeTab');
+  await pressControl('Edit An');
+  await pressControl('Delete this person');
+  await pressControl('Delete');
+  await openTab('AlmanacTab');
+
+  expect(await screen.findByRole('button', { name: 'Show 101 dates' })).toBeOnTheScreen();
 });

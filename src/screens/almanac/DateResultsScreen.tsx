@@ -14,6 +14,7 @@ import { NoMatchState } from './components/results/NoMatchState';
 import { ResultsCalendar } from './components/results/ResultsCalendar';
 import { ResultsHero } from './components/results/ResultsHero';
 import { ShareButton } from './components/results/ShareButton';
+import { useResolvedDraft } from './hooks/useResolvedDraft';
 import { createQuery, type SearchDraft } from './searchDraft';
 import { toggleItem } from './toggleItem';
 
@@ -22,7 +23,7 @@ type Section = (typeof SECTIONS)[number];
 
 export function DateResultsScreen({ route }: StaticScreenProps<SearchDraft>): ReactElement {
   const { t } = useTranslation('almanac');
-  const draft = route.params;
+  const draft = useResolvedDraft(route.params);
   const eventDates = useMemo(() => findEventDates(createQuery(draft)), [draft]);
   const excludedDates = useMemo(() => listExcludedDates(createQuery(draft)), [draft]);
   const rankedDates = eventDates.map(eventDate => eventDate.date);

@@ -20,6 +20,7 @@ import { useToday } from '../../hooks/useToday';
 import { FiltersCard } from './components/search/FiltersCard';
 import { ParticipantsCard } from './components/search/ParticipantsCard';
 import { RangeCard } from './components/search/RangeCard';
+import { useResolvedDraft } from './hooks/useResolvedDraft';
 import { createQuery, type SearchDraft } from './searchDraft';
 
 export type DateSearchParams = { eventType: EventType } | undefined;
@@ -30,16 +31,17 @@ export function DateSearchScreen({ route }: StaticScreenProps<DateSearchParams>)
   const { t } = useTranslation(['almanac', 'common']);
   const { navigate } = useNavigation();
   const today = useToday();
-  const [draft, setDraft] = useState<SearchDraft>(() => ({
+  const [enteredDraft, setEnteredDraft] = useState<SearchDraft>(() => ({
     eventType: route.params?.eventType ?? 'wedding',
     range: createSearchRange(clampDate(today, ALMANAC_RANGE), DEFAULT_MONTH_COUNT),
     participants: [],
     filters: [],
   }));
+  const draft = useResolvedDraft(enteredDraft);
   const matchCount = useMemo(() => findEventDates(createQuery(draft)).length, [draft]);
 
   function updateDraft(changes: Partial<SearchDraft>): void {
-    setDraft(current => ({ ...current, ...changes }));
+    setEnteredDraft(current => ({ ...current, ...changes }));
   }
 
   return (

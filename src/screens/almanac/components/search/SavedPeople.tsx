@@ -10,7 +10,7 @@ import type { Profile } from '../../../../features/records';
 import { useChart } from '../../../../hooks/useChart';
 import { useSortedProfiles } from '../../../../hooks/useSortedProfiles';
 import { useAlmanacText } from '../../hooks/useAlmanacText';
-import type { Participant } from '../../searchDraft';
+import { createParticipant, type Participant } from '../../searchDraft';
 
 type Props = { getChoiceProps: (participant: Participant) => ChoiceProps };
 
@@ -21,14 +21,14 @@ const MAX_CHIP_COUNT = 12;
 function PersonChip({ profile, getChoiceProps }: Props & { profile: Profile }): ReactElement {
   const { t } = useTranslation('almanac');
   const { getAnimalName } = useAlmanacText();
-  const { id, name } = profile;
-  const { branch } = useChart(profile).pillars[0];
+  const participant = createParticipant(profile, useChart(profile));
+  const { name, branch } = participant;
   return (
     <Chip
       role="checkbox"
       isUserText
       label={t('participants.named', { name, animal: getAnimalName(branch) })}
-      {...getChoiceProps({ id, name, branch })}
+      {...getChoiceProps(participant)}
     />
   );
 }
