@@ -10,6 +10,8 @@ type HexagramTexts = {
   getNumberedName: (hexagramNumber: number) => string;
   /** Returns the plain-language reading of a judgement or a line. */
   getReading: (passage: Passage) => string;
+  /** Returns the translation of the classical Image (大象). */
+  getImageText: (hexagramNumber: number) => string;
   getClassicalText: (hexagramNumber: number) => ZhouyiText;
 };
 
@@ -32,6 +34,7 @@ export function useHexagramTexts(): HexagramTexts {
         lineIndex === null
           ? t(`${toResourceKey(hexagramNumber)}.reading`)
           : t(`${toResourceKey(hexagramNumber)}.lines.${toResourceKey(lineIndex + 1)}`),
+      getImageText: hexagramNumber => t(`${toResourceKey(hexagramNumber)}.image`),
       getClassicalText: hexagramNumber => getZhouyiText(hexagramNumber, script),
     };
   }, [t, script]);

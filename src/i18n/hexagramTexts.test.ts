@@ -2,8 +2,12 @@ import { getZhouyiText, HEXAGRAM_NUMBERS } from '../features/iching';
 import english from './locales/en/hexagrams.json';
 import chinese from './locales/zh-Hans/hexagrams.json';
 
-function listReadings(resource: typeof english) {
-  return Object.values(resource).flatMap(entry => [entry.reading, ...Object.values(entry.lines)]);
+function listTexts(resource: typeof english) {
+  return Object.values(resource).flatMap(entry => [
+    entry.reading,
+    entry.image,
+    ...Object.values(entry.lines),
+  ]);
 }
 
 function findTextsOutsideWordRange(texts: string[], minWordCount: number, maxWordCount: number) {
@@ -32,10 +36,14 @@ describe.each([
     expect(new Set(Object.values(resource).map(entry => entry.name)).size).toBe(64);
   });
 
-  test('no sentence occurs in two readings', () => {
-    const sentences = listReadings(resource).flatMap(reading =>
-      reading.split(/[.。] ?/).filter(Boolean),
-    );
+  test('every Image has its own text', () => {
+    const imageTexts = Object.values(resource).map(entry => entry.image);
+
+    expect(new Set(imageTexts.filter(Boolean)).size).toBe(64);
+  });
+
+  test('no sentence occurs in two texts', () => {
+    const sentences = listTexts(resource).flatMap(text => text.split(/[.。] ?/).filter(Boolean));
 
     expect(sentences.filter((sentence, index) => sentences.indexOf(sentence) !== index)).toEqual(
       [],

@@ -17,7 +17,7 @@ const FIGURE_WIDTH = 44;
 /** A hexagram's two trigrams and the classical Image that comments on them. */
 export function TrigramsCard({ hexagramNumber }: Props): ReactElement {
   const { t } = useTranslation('iching');
-  const { image } = useHexagramTexts().getClassicalText(hexagramNumber);
+  const { getImageText, getClassicalText } = useHexagramTexts();
   const hexagram = getHexagram(hexagramNumber);
   return (
     <Card gap="none">
@@ -33,9 +33,18 @@ export function TrigramsCard({ hexagramNumber }: Props): ReactElement {
         </Row>
       ))}
       <Term id="concept.image" />
-      <Glyph size="small" color="onSurfaceVariant" isVerbatim selectable accessibilityLanguage="zh">
-        {image}
-      </Glyph>
+      <Stack gap="xs">
+        <AppText>{getImageText(hexagramNumber)}</AppText>
+        <Glyph
+          size="small"
+          color="onSurfaceVariant"
+          isVerbatim
+          selectable
+          accessibilityLanguage="zh"
+        >
+          {getClassicalText(hexagramNumber).image}
+        </Glyph>
+      </Stack>
     </Card>
   );
 }
