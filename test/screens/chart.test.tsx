@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createSeededAccount } from '../../dev/seedAccount';
 import { KUALA_LUMPUR_PROFILE, seedProfiles, UNKNOWN_TIME_PROFILE } from '../../dev/seedProfiles';
+import { FakeClock } from '../fakes/fakeDevice';
 import {
   acceptWelcome,
   fillField,
@@ -12,10 +13,10 @@ import {
   t,
 } from '../support/renderApp';
 
-async function openChart(profiles = {}) {
+async function openChart(profiles = {}, serviceOverrides = {}) {
   const account = await createSeededAccount({ openingHiddenUntil: '2099-01-01' });
   await seedProfiles(account.uid, profiles);
-  renderApp();
+  renderApp(serviceOverrides);
   await acceptWelcome();
   await signIn(account);
   await openTab('ChartTab');
@@ -85,12 +86,21 @@ test('selecting a cycle, a year and a month shows that month between its solar t
 });
 
 test('the timeline of a child opens before the first cycle', async () => {
-  await openChart({ child: { name: 'Kai', gender: 'male', birthDate: '2026-06-07' } });
+  const clock = new FakeClock('2027-01-07T09:00Z');
+  await openChart({ child: { name: 'Kai', gender: 'male', birthDate: '2026-06-07' } }, { clock });
   await pressText('Kai');
 
   await pressText(t('chart:luck.open'));
 
   expect(await screen.findByText(t('chart:luck.beforeCycles'))).toBeOnTheScreen();
+});
+
+test('the timeline of a person older than every cycle opens at the last one', async () => {
+  await openChart({ self: { gender: 'male', birthDate: '1900-01-01' } });
+
+  await pressText(t('chart:luck.open'));
+
+  expect(await screen.findByRole('radio', { name: /^Age 98/ })).toBeChecked();
 });
 
 test('a person found in a long list is compared with the user', async () => {

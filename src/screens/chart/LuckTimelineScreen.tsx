@@ -39,8 +39,9 @@ function LuckTimeline({
   const today = useToday();
   const chart = useChart(profile);
   const currentCycle = findLuckCycle(chart, today);
+  const startedCycleCount = chart.luckCycles.filter(cycle => cycle.startDate <= today).length;
   const [selectedIndex, setSelectedIndex] = useState(
-    initialIndex ?? (currentCycle ? chart.luckCycles.indexOf(currentCycle) : BEFORE_CYCLES_INDEX),
+    initialIndex ?? BEFORE_CYCLES_INDEX + startedCycleCount,
   );
 
   const luckStartDate = chart.luckCycles[0].startDate;
