@@ -90,14 +90,24 @@ export class DataController {
 
   async deleteAccount(): Promise<void> {
     const account = this.activeAccount.getState();
+    if (!account) {
+      return;
+    }
     try {
-      await account?.api.callFunction('deleteAccount', {});
+      await account.api.callFunction('deleteAccount', {});
     } catch (error) {
       // If only the response was lost, the sync finds the account deleted and ends the session.
-      void account?.syncEngine.syncNow();
+      void account.syncEngine.syncNow();
       throw error;
     }
-    await this.endSession('deleted');
+    await this.removeDeletedAccount(account.uid);
+  }
+
+  /** The server's answer can arrive after another user has signed in, whose session must continue. */
+  private removeDeletedAccount(uid: string): Promise<void> {
+    return this.activeAccount.getState()?.uid === uid
+      ? this.endSession('deleted')
+      : removeAccountStorage(this.persistence, uid, { keepsOutbox: false });
   }
 
   private endSession(reason: SessionEndReason): Promise<void> {
@@ -126,7 +136,7 @@ export class DataController {
     const syncEngine = new SyncEngine(api, stores, services, {
       getLanguage: () => this.getPreferences().language,
       flushStorage: () => this.persistence.storage.flush(),
-      onAccountDeleted: () => void this.endSession('deleted'),
+      onAccountDeleted: () => void this.removeDeletedAccount(uid),
     });
     const local = new LocalAccount(stores, session, syncEngine, services);
     const online = new OnlineActions(api, stores, syncEngine, services);

@@ -1,6 +1,7 @@
 import { signOut } from 'firebase/auth';
 import { readUserDocument } from '../../dev/emulatorAdmin';
 import { createSeededAccount } from '../../dev/seedAccount';
+import { injectFault } from './networkFaults';
 import { CASTING, readServerRecord } from './records';
 import { createSignedInDevice, TestDevice } from './TestDevice';
 import { waitUntil } from './waitUntil';
@@ -71,6 +72,20 @@ test('signing out with an empty outbox leaves no account data in storage', async
 
   expect(JSON.stringify([...device.services.storage.values])).not.toContain(account.uid);
   expect(device.controller.session.getState().sessionEndReason).toBeNull();
+});
+
+test('a deletion that completes after an account switch keeps the new session', async () => {
+  const { device } = await createSignedInDevice();
+  const nextAccount = await createSeededAccount();
+  void injectFault('deleteAccount', async sendRequest => {
+    await device.controller.signOut();
+    await device.signIn(nextAccount);
+    return sendRequest();
+  });
+
+  await device.controller.deleteAccount();
+
+  expect(device.account?.uid).toBe(nextAccount.uid);
 });
 
 test('a language chosen before sign-in is saved to the account', async () => {
