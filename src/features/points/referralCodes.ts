@@ -2,6 +2,8 @@
 const CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 const CODE_LENGTH = 8;
 const CODE_PATTERN = new RegExp(`^[${CODE_ALPHABET}]{${CODE_LENGTH}}$`);
+/** U+2000 to U+206F holds dashes, quotation marks and zero-width characters. */
+const SEPARATOR_PATTERN = /[\s.,'"。\u2000-\u206f-]/g;
 
 /** mutual_invite: the code belongs to an account that this account invited. */
 export type ReferralStatus = 'none' | 'applied' | 'unknown_code' | 'own_code' | 'mutual_invite';
@@ -13,9 +15,9 @@ export function createReferralCode(getRandomIndex: (length: number) => number): 
   ).join('');
 }
 
-/** Converts a typed code to its stored form: upper case, half-width, without spaces or hyphens. */
+/** Converts a typed code to its stored form: upper case, half-width, without spaces or punctuation. */
 export function normalizeReferralCode(input: string): string {
-  return input.normalize('NFKC').replace(/[\s-]/g, '').toUpperCase();
+  return input.normalize('NFKC').replace(SEPARATOR_PATTERN, '').toUpperCase();
 }
 
 export function isReferralCodeWellFormed(normalizedCode: string): boolean {
