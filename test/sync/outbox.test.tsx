@@ -31,7 +31,7 @@ test('an entry is in storage before its request is sent', async () => {
   );
 });
 
-test('an app that is killed with a non-empty outbox sends it after the next launch', async () => {
+test('an app that is terminated with a non-empty outbox sends it after the next launch', async () => {
   const { account, device } = await createSignedInDevice();
   device.disconnect();
   device.local.saveRecord('castings', 'first', CASTING);

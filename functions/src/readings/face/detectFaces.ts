@@ -15,7 +15,7 @@ type FaceMesh = { landmarks: Landmark[]; presence: number };
 
 async function fitMesh(image: RgbImage, faceBox: Region): Promise<FaceMesh> {
   const region = expandRegion(faceBox, CROP_SCALE);
-  const [coordinates, [presenceLogit]] = await faceLandmarkModel.run(image, region);
+  const [coordinates, [presenceLogit]] = await faceLandmarkModel.runInference(image, region);
   return {
     landmarks: decodeLandmarks(coordinates, region, faceLandmarkModel.inputSizePx),
     presence: convertLogitToProbability(presenceLogit),

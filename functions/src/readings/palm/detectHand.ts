@@ -21,7 +21,10 @@ function getHandRotationRadians(wrist: Point, middleBase: Point): number {
 }
 
 async function fitSkeleton(image: RgbImage, region: Region): Promise<HandCandidate> {
-  const [coordinates, [presence], [handedness]] = await handLandmarkModel.run(image, region);
+  const [coordinates, [presence], [handedness]] = await handLandmarkModel.runInference(
+    image,
+    region,
+  );
   return {
     landmarks: decodeLandmarks(coordinates, region, handLandmarkModel.inputSizePx),
     isRightHand: handedness > 0.5,

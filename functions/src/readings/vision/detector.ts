@@ -38,7 +38,7 @@ async function runDetector(
   minScore: number,
 ): Promise<Detection[]> {
   const { inputSizePx } = model;
-  const [regressors, logits] = await model.run(image, region);
+  const [regressors, logits] = await model.runInference(image, region);
   const rowLength = regressors.length / logits.length;
   const frame = getRegionFrame(region);
 

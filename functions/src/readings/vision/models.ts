@@ -9,7 +9,7 @@ import { cropRegion, type Region } from './region';
 export type Model = {
   inputSizePx: number;
   /** Returns the model's output tensors for one region of image. Keeps no state between calls. */
-  run(image: RgbImage, region: Region): Promise<Float32Array[]>;
+  runInference(image: RgbImage, region: Region): Promise<Float32Array[]>;
 };
 
 type ModelSource = {
@@ -54,7 +54,7 @@ function defineModel({ readBytes, inputSizePx, minInputValue }: ModelSource): Mo
     return loadAndCompile(new Uint8Array(await readBytes()), { accelerator: 'wasm' });
   });
 
-  async function run(image: RgbImage, region: Region): Promise<Float32Array[]> {
+  async function runInference(image: RgbImage, region: Region): Promise<Float32Array[]> {
     const compiledModel = await ensureCompiled();
     const values = cropRegion(image, region, inputSizePx).map(
       value => minInputValue + value * (1 - minInputValue),
@@ -69,7 +69,7 @@ function defineModel({ readBytes, inputSizePx, minInputValue }: ModelSource): Mo
     }
   }
 
-  return { inputSizePx, run };
+  return { inputSizePx, runInference };
 }
 
 export const faceDetectionModel = defineModel({
