@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 /** Describes each visible text that is truncated, or that has a word broken across two lines. */
 export function findTextFaults(page: Page): Promise<string[]> {
   return page
-    .locator('div[dir="auto"]')
+    .locator(':is(div, h1)[dir="auto"]')
     .filter({ visible: true })
     .evaluateAll(elements =>
       elements.flatMap(element => {

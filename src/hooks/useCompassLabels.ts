@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Direction } from '../features/compass';
+import type { Direction, Mountain } from '../features/compass';
 import type { Palace } from '../features/flyingStars';
 import { useFormatters } from './useFormatters';
 import { useIsCompact } from './useIsCompact';
@@ -12,6 +12,8 @@ type CompassLabels = {
   /** The palace's name, or its direction's abbreviation on a compact screen. */
   getPalaceLabel: (palace: Palace) => string;
   getDirectionAbbreviation: (direction: Direction) => string;
+  /** The direction's abbreviation and the 1-based position in it, for example 'S1'. */
+  getMountainCode: (mountain: Mountain) => string;
 };
 
 export function useCompassLabels(): CompassLabels {
@@ -24,5 +26,7 @@ export function useCompassLabels(): CompassLabels {
     getPalaceLabel: palace =>
       t(isCompact && palace !== 'C' ? `directionShort.${palace}` : `direction.${palace}`),
     getDirectionAbbreviation: direction => t(`directionShort.${direction}`),
+    getMountainCode: ({ direction, positionIndex }) =>
+      `${t(`directionShort.${direction}`)}${positionIndex + 1}`,
   };
 }

@@ -12,7 +12,10 @@ export function useDistinctGlyphs(): (glyphs: string, name: string) => string | 
   return useCallback(
     (simplifiedGlyphs, name) => {
       const glyphs = convertGlyphs(simplifiedGlyphs);
-      const isRedundant = name.includes(glyphs) || (glyphs.length > 1 && IDEOGRAPH_PAIR.test(name));
+      const isRedundant =
+        name.includes(glyphs) ||
+        name.includes(simplifiedGlyphs) ||
+        (glyphs.length > 1 && IDEOGRAPH_PAIR.test(name));
       return isRedundant ? null : glyphs;
     },
     [convertGlyphs],

@@ -36,3 +36,8 @@ test.each([
 ])('formatDelta formats %i as %s', (value, expected) => {
   expect(createFormatters('en', []).formatDelta(value)).toBe(expected);
 });
+
+test('formatDate capitalises a leading weekday but not a month inside the date', () => {
+  const { formatDate } = createFormatters('ru', []);
+  expect(formatDate('2027-01-07', 'weekdayDayMonth')).toBe('Четверг, 7 января');
+});

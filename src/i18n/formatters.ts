@@ -59,6 +59,11 @@ function cacheByKey<Key, Value>(createValue: (key: Key) => Value): (key: Key) =>
   };
 }
 
+/** A date that starts with a weekday or a month is a heading, and many languages write those in lower case. */
+function capitalizeFirstLetter(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 export function createFormatters(
   language: Language,
   deviceLanguageTags: readonly string[],
@@ -85,7 +90,7 @@ export function createFormatters(
     locale,
     firstWeekday: SUNDAY_FIRST_REGIONS.includes(region) ? 0 : 1,
     formatDate: (date, format = 'long') =>
-      getDateFormatter(format).format(new Date(`${date}T12:00:00Z`)),
+      capitalizeFirstLetter(getDateFormatter(format).format(new Date(`${date}T12:00:00Z`))),
     formatNumber: (value, fractionDigitCount = 0) =>
       getNumberFormatter(fractionDigitCount).format(value),
     formatDelta: value =>

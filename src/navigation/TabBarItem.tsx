@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { AppText } from '../components/atoms/AppText';
 import { Icon } from '../components/atoms/Icon';
@@ -35,14 +35,17 @@ export function TabBarItem({ name, isSelected, onPress }: Props): ReactElement {
       >
         <Icon icon={icon} color={isSelected ? 'onPrimary' : 'onSurfaceVariant'} />
       </Animated.View>
-      <AppText
-        variant={isSelected ? 'captionStrong' : 'caption'}
-        color={isSelected ? 'primary' : 'onSurfaceVariant'}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.15}
-      >
-        {t(labelKey)}
-      </AppText>
+      <View style={styles.label}>
+        <AppText
+          variant={isSelected ? 'captionStrong' : 'caption'}
+          color={isSelected ? 'primary' : 'onSurfaceVariant'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.15}
+        >
+          {t(labelKey)}
+        </AppText>
+      </View>
     </Touchable>
   );
 }
@@ -55,6 +58,8 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     paddingBottom: spacing.xs,
   },
+  // A long label may extend into the margins of its neighbours.
+  label: { alignSelf: 'stretch', alignItems: 'center', marginHorizontal: -spacing.xxs },
   circle: {
     position: 'absolute',
     top: 0,

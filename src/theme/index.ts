@@ -1,5 +1,5 @@
 export { darkColors, lightColors, sealColors, type ColorRole, type Colors } from './colors';
-export { estimateMinLabelWidth } from './labelWidth';
+export { estimateMinLabelWidth, getFittingFontScale } from './labelWidth';
 export { motion } from './motion';
 export { radius } from './radius';
 export { shadows } from './shadows';
@@ -11,6 +11,7 @@ export {
   fontFamilies,
   getTextStyle,
   glyphSizes,
+  MAX_FONT_SCALE,
   type GlyphSize,
   type TextVariant,
 } from './typography';

@@ -38,6 +38,9 @@ export const TEXT_SPECIFICATIONS = {
 
 export type TextVariant = keyof typeof TEXT_SPECIFICATIONS;
 
+/** The largest system font scale that text follows. */
+export const MAX_FONT_SCALE = 2;
+
 export const glyphSizes = {
   caption: 13,
   small: 17,

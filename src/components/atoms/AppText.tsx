@@ -1,6 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { getTextStyle, useTheme, type ColorRole, type TextVariant } from '../../theme';
+import {
+  getTextStyle,
+  MAX_FONT_SCALE,
+  useTheme,
+  type ColorRole,
+  type TextVariant,
+} from '../../theme';
 
 type Props = TextProps & {
   variant?: TextVariant;
@@ -36,7 +42,7 @@ export function AppText({
   const lineHeight = textProps.adjustsFontSizeToFit ? undefined : textStyle.lineHeight;
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[
         styles.text,
         textStyle,

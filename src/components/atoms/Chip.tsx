@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useIsCompact } from '../../hooks/useIsCompact';
-import { radius, sizes, spacing, useTheme } from '../../theme';
+import { radius, SCREEN_GUTTER, sizes, spacing, useTheme } from '../../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -18,6 +18,8 @@ type Props = {
   isUserText?: boolean;
 };
 
+const MAX_USER_TEXT_WIDTH = 180;
+
 export function Chip({
   label,
   onPress,
@@ -30,6 +32,8 @@ export function Chip({
 }: Props): ReactElement {
   const { colors } = useTheme();
   const isCompact = useIsCompact();
+  const { width, fontScale } = useWindowDimensions();
+  const maxUserTextWidth = Math.min(MAX_USER_TEXT_WIDTH * fontScale, width - 2 * SCREEN_GUTTER);
   const foreground = isSelected ? 'onInverseSurface' : 'onSurface';
   const isCheckable = role === 'radio' || role === 'checkbox';
   return (
@@ -43,7 +47,7 @@ export function Chip({
       style={[
         styles.chip,
         isCompact && role === 'tab' && styles.compactTab,
-        isUserText && styles.userTextChip,
+        isUserText && { maxWidth: maxUserTextWidth },
         { backgroundColor: isSelected ? colors.inverseSurface : colors.surfaceContainer },
       ]}
     >
@@ -72,5 +76,4 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   compactTab: { paddingHorizontal: spacing.xs },
-  userTextChip: { maxWidth: 180 },
 });

@@ -14,6 +14,14 @@ type Props = Omit<TextProps, 'children'> & {
 
 const LINE_HEIGHT_RATIO = 1.35;
 
+/** Glyphs start larger than the adjacent text, so they scale less and leave it room. */
+const MAX_FONT_SCALES: Partial<Record<GlyphSize, number>> = {
+  caption: 1.8,
+  small: 1.5,
+  inline: 1.5,
+};
+const MAX_LARGE_GLYPH_SCALE = 1.3;
+
 /** Traditional terms, classical text and pinyin in the serif font. */
 export function Glyph({
   children,
@@ -34,7 +42,7 @@ export function Glyph({
   };
   return (
     <Text
-      maxFontSizeMultiplier={fontSize > glyphSizes.inline ? 1.3 : 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[size] ?? MAX_LARGE_GLYPH_SCALE}
       style={[glyphStyle, style]}
       {...textProps}
     >

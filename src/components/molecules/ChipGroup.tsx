@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { SCREEN_GUTTER } from '../../theme';
 import { Chip } from '../atoms/Chip';
 import { Row } from '../atoms/Stack';
@@ -11,7 +12,7 @@ type Props<Value> = {
   value: Value | null;
   onChange: (value: Value) => void;
   role?: 'radio' | 'tab';
-  /** 'scroll' is one line that extends across the screen gutter. */
+  /** 'scroll' is one line that extends across the screen gutter. Tabs with large text always wrap. */
   layout?: 'wrap' | 'scroll';
 };
 
@@ -24,12 +25,14 @@ export function ChipGroup<Value extends string | number>({
   role = 'radio',
   layout = 'wrap',
 }: Props<Value>): ReactElement {
+  const hasLargeText = useHasLargeText();
+  const canWrap = layout === 'wrap' || (role === 'tab' && hasLargeText);
   const chips = (
     <Row
       role={role === 'tab' ? 'tablist' : 'radiogroup'}
       aria-label={label}
       gap="xs"
-      canWrap={layout === 'wrap'}
+      canWrap={canWrap}
     >
       {options.map(option => (
         <Chip
@@ -43,7 +46,7 @@ export function ChipGroup<Value extends string | number>({
       ))}
     </Row>
   );
-  if (layout === 'wrap') {
+  if (canWrap) {
     return chips;
   }
   return (

@@ -3,8 +3,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
-import { AppText } from '../atoms/AppText';
 import { Card } from '../atoms/Card';
+import { FittedText } from '../atoms/FittedText';
 import { Icon } from '../atoms/Icon';
 import { IconBadge } from '../atoms/IconBadge';
 import { Row, Stack } from '../atoms/Stack';
@@ -37,13 +37,13 @@ export function ListRow({
     <Row>
       {icon ? <IconBadge icon={icon} /> : leading}
       <Stack gap="none" isFlexible>
-        <AppText variant="bodyStrong" isUserText={isUserText}>
+        <FittedText variant="bodyStrong" isUserText={isUserText}>
           {title}
-        </AppText>
+        </FittedText>
         {subtitle !== undefined && (
-          <AppText variant="bodySmall" color="onSurfaceVariant">
+          <FittedText variant="bodySmall" color="onSurfaceVariant">
             {subtitle}
-          </AppText>
+          </FittedText>
         )}
       </Stack>
       {trailing}

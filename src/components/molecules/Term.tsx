@@ -48,7 +48,7 @@ export function Term({
           {glyph}
         </Glyph>
       )}
-      <AppText variant={variant} color={color} align={align}>
+      <AppText variant={variant} color={color} align={appearance === 'pill' ? 'center' : align}>
         {getTermName(id)}
       </AppText>
     </Touchable>

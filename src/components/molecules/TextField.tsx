@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { getTextStyle, radius, sizes, spacing, useTheme } from '../../theme';
+import { getTextStyle, MAX_FONT_SCALE, radius, sizes, spacing, useTheme } from '../../theme';
 import { AppText } from '../atoms/AppText';
 import { FieldError } from '../atoms/FieldError';
 import { Row, Stack } from '../atoms/Stack';
@@ -64,7 +64,7 @@ export function TextField({
           aria-label={label}
           accessibilityHint={error ?? hint}
           keyboardAppearance={scheme}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.outline}
           cursorColor={colors.primary}
           onFocus={event => {

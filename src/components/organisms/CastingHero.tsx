@@ -7,6 +7,7 @@ import type { CastingResult } from '../../features/iching';
 import { useHexagramTexts } from '../../hooks/useHexagramTexts';
 import { estimateMinLabelWidth, SCREEN_GUTTER, sizes, spacing } from '../../theme';
 import { AppText } from '../atoms/AppText';
+import { FittedText } from '../atoms/FittedText';
 import { Icon } from '../atoms/Icon';
 import { Row, Stack } from '../atoms/Stack';
 import { HeroCard } from '../molecules/HeroCard';
@@ -31,9 +32,9 @@ export function CastingHero({ question, result }: Props): ReactElement {
     return (
       <Stack gap="xxs" isFlexible={isHorizontal}>
         <HexagramEmblem hexagramNumber={hexagramNumber} changingLineIndexes={markedLineIndexes} />
-        <AppText variant="label" align="center">
+        <FittedText variant="label" align="center">
           {getNumberedName(hexagramNumber)}
-        </AppText>
+        </FittedText>
       </Stack>
     );
   }

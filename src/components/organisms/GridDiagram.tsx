@@ -19,7 +19,7 @@ type Props = { analysis: NameAnalysis; grids: Grids };
 type BracketProps = { gridKey: GridKey; grids: Grids; firstRowIndex: number; lastRowIndex: number };
 
 const ROW_HEIGHT = 60;
-const MAX_FONT_SCALE = 1.2;
+const MAX_LABEL_FONT_SCALE = 1.2;
 
 /** Returns the rows of the diagram. null is the stroke added to a single-character surname or given name. */
 function listRows({ characters, surnameLength }: NameAnalysis): (NameCharacter | null)[] {
@@ -42,14 +42,14 @@ function GridValue({
   const { getTermName } = useTerms();
   return (
     <>
-      <AppText variant="heading" align={align} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <AppText variant="heading" align={align} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
         {grids[gridKey]}
       </AppText>
       <AppText
         variant="caption"
         color="onSurfaceVariant"
         align={align}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
       >
         {getTermName(`grid.${gridKey}`)}
       </AppText>
@@ -66,7 +66,7 @@ function Bracket({ gridKey, grids, firstRowIndex, lastRowIndex }: BracketProps):
     height: (lastRowIndex - firstRowIndex) * ROW_HEIGHT,
   };
   return (
-    <Row gap="xs" style={[styles.bracket, bounds, isLeft && styles.reversed]}>
+    <Row gap="xxs" style={[styles.bracket, bounds, isLeft && styles.reversed]}>
       <View
         style={[styles.bracketLine, { borderColor: colors.outline }, isLeft && styles.mirrored]}
       />
@@ -90,7 +90,7 @@ export function GridDiagram({ analysis, grids }: Props): ReactElement {
   ).join(t('common:listSeparator'));
   return (
     <Stack accessible role="img" aria-label={label} gap="xxs">
-      <Row gap="xs" align="stretch">
+      <Row gap="xxs" align="stretch" style={styles.columns}>
         <Stack isFlexible>
           <Bracket gridKey="outer" grids={grids} firstRowIndex={0} lastRowIndex={lastRowIndex} />
         </Stack>
@@ -139,6 +139,8 @@ export function GridDiagram({ analysis, grids }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // Long grid names need part of the enclosing card's padding.
+  columns: { marginHorizontal: -spacing.xs },
   row: { height: ROW_HEIGHT },
   strokeCount: { minWidth: 18 },
   bracket: { position: 'absolute', left: 0, right: 0, paddingVertical: 2 },

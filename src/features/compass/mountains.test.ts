@@ -26,7 +26,10 @@ test('the yang mountains are the traditional twelve', () => {
 });
 
 test('the opposite mountain has the same position in the opposite direction', () => {
-  expect(getOppositeMountain(findMountain(172)).code).toBe('N1');
+  expect(getOppositeMountain(findMountain(172))).toMatchObject({
+    direction: 'N',
+    positionIndex: 0,
+  });
 });
 
 test('rejects a heading that is not finite', () => {

@@ -9,8 +9,6 @@ export type Direction = (typeof DIRECTIONS)[number];
 export type Mountain = {
   termId: TermId;
   romanizedName: string;
-  /** The direction and the 1-based position in it, for example 'S1'. */
-  code: string;
   direction: Direction;
   /** 0 to 2, clockwise within the direction. */
   positionIndex: number;
@@ -42,7 +40,6 @@ export const MOUNTAINS: readonly Mountain[] = DIRECTIONS.flatMap((direction, dir
   MOUNTAIN_ROWS[direction].map(([termId, romanizedName, polarity], positionIndex) => ({
     termId,
     romanizedName,
-    code: `${direction}${positionIndex + 1}`,
     direction,
     positionIndex,
     centerDegrees: normalizeDegrees(

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/atoms/AppText';
 import { Card } from '../../components/atoms/Card';
+import { FittedText } from '../../components/atoms/FittedText';
 import { Row, Stack } from '../../components/atoms/Stack';
 import { HeroCard } from '../../components/molecules/HeroCard';
 import { ListRow } from '../../components/molecules/ListRow';
@@ -39,9 +40,9 @@ export function YearComparisonScreen({
             <Stack key={solarYear} gap="xs" align="center" isFlexible>
               <AppText variant="heading">{solarYear}</AppText>
               <TotalRing total={total} />
-              <AppText variant="bodySmall" color="onSurfaceVariant" align="center">
+              <FittedText variant="bodySmall" color="onSurfaceVariant" align="center">
                 {t(`themes.${theme}.title`)}
-              </AppText>
+              </FittedText>
             </Stack>
           ))}
         </Row>

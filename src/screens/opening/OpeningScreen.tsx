@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { Stack } from '../../components/atoms/Stack';
@@ -24,6 +25,7 @@ const RESERVED_HEIGHTS = { short: 460, tall: 600 };
 export function OpeningScreen({ onContinue }: Props): ReactElement | null {
   const { t } = useTranslation('fortune');
   const safeHeight = useSafeAreaHeight();
+  const { fontScale } = useWindowDimensions();
   const today = useToday();
   const subject = useFortuneSubject();
   if (!subject) {
@@ -31,8 +33,8 @@ export function OpeningScreen({ onContinue }: Props): ReactElement | null {
   }
 
   const fortune = computeDailyFortune(subject.chart, today, subject.loveStar);
-  const isTall = safeHeight >= MIN_TALL_HEIGHT;
-  const freeHeight = safeHeight - (isTall ? RESERVED_HEIGHTS.tall : RESERVED_HEIGHTS.short);
+  const isTall = safeHeight >= MIN_TALL_HEIGHT * fontScale;
+  const freeHeight = safeHeight - RESERVED_HEIGHTS[isTall ? 'tall' : 'short'] * fontScale;
   const ringSize = Math.min(RING_SIZE_LIMITS.max, Math.max(RING_SIZE_LIMITS.min, freeHeight));
   const footer = (
     <Stack gap={isTall ? 'md' : 'xs'}>

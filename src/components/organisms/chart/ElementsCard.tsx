@@ -1,13 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { BarChart } from 'react-native-gifted-charts';
 
 import type { Chart } from '../../../features/chart';
 import { ELEMENTS } from '../../../features/cycle';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useTerms } from '../../../hooks/useTerms';
-import { radius, spacing, useTheme } from '../../../theme';
+import { spacing } from '../../../theme';
 import { AppText } from '../../atoms/AppText';
 import { Badge } from '../../atoms/Badge';
 import { Card } from '../../atoms/Card';
@@ -15,14 +14,10 @@ import { Glyph } from '../../atoms/Glyph';
 import { Row } from '../../atoms/Stack';
 import { Touchable } from '../../atoms/Touchable';
 import { Term } from '../../molecules/Term';
+import { ElementBars, PLOT_HEIGHT } from './ElementBars';
 import { COLUMN_LABEL_PROPS } from './pillarLabels';
 
 type Props = { chart: Chart };
-
-const PLOT_HEIGHT = 84;
-const BAR_WIDTH = 36;
-/** The tallest bar's share of the plot height. The rest holds its label. */
-const TALLEST_BAR_RATIO = 0.8;
 
 export function ElementsCard({ chart }: Props): ReactElement {
   const { t } = useTranslation('chart');
@@ -34,7 +29,7 @@ export function ElementsCard({ chart }: Props): ReactElement {
     <Card gap="none" style={styles.card}>
       <Row justify="space-between" gap="none" canWrap>
         <Term id="concept.five_elements" variant="heading" />
-        <Touchable onPress={() => openTerm('concept.strength')}>
+        <Touchable onPress={() => openTerm('concept.strength')} style={styles.strength}>
           <Badge label={t(`strength.${chart.strength}.label`)} />
         </Touchable>
       </Row>
@@ -75,54 +70,9 @@ export function ElementsCard({ chart }: Props): ReactElement {
   );
 }
 
-function ElementBars({
-  shares,
-  width,
-}: {
-  shares: Chart['elementShares'];
-  width: number;
-}): ReactElement {
-  const { colors } = useTheme();
-  const { formatPercent } = useFormatters();
-  const barSpacing = width / ELEMENTS.length - BAR_WIDTH;
-  const bars = ELEMENTS.map(element => ({
-    value: 100 * shares[element],
-    frontColor: colors[element],
-    topLabelComponent: () => (
-      <AppText variant="caption" color="onSurfaceVariant" {...COLUMN_LABEL_PROPS}>
-        {formatPercent(shares[element])}
-      </AppText>
-    ),
-  }));
-
-  return (
-    <View style={{ marginLeft: barSpacing / 2 }}>
-      <BarChart
-        data={bars}
-        maxValue={Math.max(...bars.map(bar => bar.value)) / TALLEST_BAR_RATIO}
-        width={width}
-        height={PLOT_HEIGHT}
-        barWidth={BAR_WIDTH}
-        barBorderRadius={radius.small}
-        minHeight={2}
-        spacing={barSpacing}
-        initialSpacing={0}
-        endSpacing={0}
-        xAxisThickness={0}
-        xAxisLabelsHeight={0}
-        yAxisThickness={0}
-        yAxisLabelWidth={0}
-        hideYAxisText
-        hideRules
-        disablePress
-        disableScroll
-      />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.sm },
+  strength: { maxWidth: '100%' },
   plot: { height: PLOT_HEIGHT + spacing.md, marginHorizontal: -spacing.xs, overflow: 'hidden' },
   legend: { marginHorizontal: -spacing.xs },
   legendItem: { flex: 1, alignItems: 'center', justifyContent: 'flex-start' },

@@ -11,6 +11,7 @@ import { radius, spacing, useTheme } from '../../../theme';
 import { AppText } from '../../atoms/AppText';
 import { Badge } from '../../atoms/Badge';
 import { Card } from '../../atoms/Card';
+import { FittedText } from '../../atoms/FittedText';
 import { Icon } from '../../atoms/Icon';
 import { Row, Stack } from '../../atoms/Stack';
 import { Touchable } from '../../atoms/Touchable';
@@ -42,9 +43,9 @@ export function LuckCyclesCard({ chart, onSelect }: Props): ReactElement {
               <PillarGlyphs pillar={cycle} size="medium" />
               <Stack gap="none" align="flex-start" isFlexible>
                 {cycle === currentCycle && <Badge tone="gold" label={t('now')} />}
-                <AppText variant="label">
+                <FittedText variant="label">
                   {t(`fortune:themes.${getTenGod(chart.dayMaster, cycle.stem)}.title`)}
-                </AppText>
+                </FittedText>
                 <AppText variant="caption" color="onSurfaceVariant">
                   {t('luck.start', {
                     age: cycle.startAge,

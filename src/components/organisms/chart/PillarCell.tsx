@@ -18,8 +18,6 @@ type Props = {
   children: ReactNode;
 };
 
-export const CELL_PADDING = 4;
-
 /** One cell of the pillar grid. A tap opens the glossary entry of termId. */
 export function PillarCell({
   position,
@@ -53,6 +51,6 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'flex-start',
-    paddingHorizontal: CELL_PADDING,
+    paddingHorizontal: 2,
   },
 });

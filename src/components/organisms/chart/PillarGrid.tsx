@@ -12,7 +12,7 @@ import { Glyph } from '../../atoms/Glyph';
 import { Row } from '../../atoms/Stack';
 import { BranchGlyph, StemGlyph } from '../../molecules/PillarGlyphs';
 import { ColumnHighlight } from './ColumnHighlight';
-import { CELL_PADDING, PillarCell } from './PillarCell';
+import { PillarCell } from './PillarCell';
 import { COLUMN_LABEL_PROPS, getTenGodTermId, listPillarTermIds } from './pillarLabels';
 import { PillarLegend } from './PillarLegend';
 
@@ -25,7 +25,7 @@ export function PillarGrid({ pillars }: Props): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const columnWidth = (width - 2 * (SCREEN_GUTTER + spacing.xs)) / pillars.length;
   const names = pillars.flatMap(listPillarTermIds).map(getTermName);
-  const canFitNames = estimateMinLabelWidth(names, fontScale) <= columnWidth - 2 * CELL_PADDING;
+  const canFitNames = estimateMinLabelWidth(names, fontScale) <= columnWidth - spacing.xs;
 
   function renderRow(
     renderCell: (pillar: ChartPillar, position: PillarPosition) => ReactNode,

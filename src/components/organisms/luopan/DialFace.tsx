@@ -90,9 +90,9 @@ export const DialFace = memo(function DialFace({ size, kuaNumber }: Props): Reac
           color={colors.onHeroVariant}
         />
       ))}
-      {MOUNTAINS.map(({ code, termId, centerDegrees, isYang }) => (
+      {MOUNTAINS.map(({ termId, centerDegrees, isYang }) => (
         <RingLabel
-          key={code}
+          key={termId}
           text={getTermGlyph(termId)}
           distance={radius * RING_RADII.mountainGlyphs}
           degrees={centerDegrees}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '../../../components/atoms/AppText';
+import { FittedText } from '../../../components/atoms/FittedText';
 import { Stack } from '../../../components/atoms/Stack';
 import type { AlmanacDay } from '../../../features/almanac';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -15,9 +16,9 @@ export function DayHeading({ day, format }: Props): ReactElement {
   return (
     <Stack gap="none" isFlexible>
       <AppText variant="bodyStrong">{formatDate(day.date, format)}</AppText>
-      <AppText variant="caption" color="onSurfaceVariant">
+      <FittedText variant="caption" color="onSurfaceVariant">
         {[formatLunarDate(day.lunarDate), ...listObservances(day)].join(' · ')}
-      </AppText>
+      </FittedText>
     </Stack>
   );
 }

@@ -3,7 +3,7 @@ import Columns4 from 'lucide-react-native/icons/columns-4';
 import Compass from 'lucide-react-native/icons/compass';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '../../../components/atoms/AppText';
 import { Icon } from '../../../components/atoms/Icon';
 import { Seal } from '../../../components/atoms/Seal';
@@ -27,8 +27,9 @@ const HIGHLIGHTS = [
 export function WelcomeHero(): ReactElement {
   const { t } = useTranslation('account');
   const safeAreaHeight = useSafeAreaHeight();
-  const isTall = safeAreaHeight >= MIN_TALL_HEIGHT;
-  const freeHeight = safeAreaHeight - RESERVED_HEIGHTS[isTall ? 'tall' : 'short'];
+  const { fontScale } = useWindowDimensions();
+  const isTall = safeAreaHeight >= MIN_TALL_HEIGHT * fontScale;
+  const freeHeight = safeAreaHeight - RESERVED_HEIGHTS[isTall ? 'tall' : 'short'] * fontScale;
   return (
     <Stack align="center" justify="center" gap={isTall ? 'md' : 'xs'} style={styles.hero}>
       {freeHeight < WHEEL_SIZE_LIMITS.min ? (

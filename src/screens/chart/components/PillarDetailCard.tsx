@@ -29,7 +29,7 @@ export function PillarDetailCard({ detail }: Props): ReactElement {
 
   return (
     <Card gap="none">
-      <Row justify="space-between">
+      <Row gap="xxs" justify="space-between" canWrap>
         <Term id={`concept.${detail.position}_pillar`} variant="heading" />
         <PillarGlyphs pillar={pillar} size="medium" />
       </Row>

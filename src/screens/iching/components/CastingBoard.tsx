@@ -27,6 +27,7 @@ type Props = {
 
 const INITIAL_FACES: CoinFace[] = ['heads', 'heads', 'heads'];
 const COIN_DELAY_MS = 70;
+const MAX_CAPTION_FONT_SCALE = 1.5;
 const COMPACT_LAYOUT = { figureWidth: 76, coinSize: 52, gap: 'sm' } as const;
 const REGULAR_LAYOUT = { figureWidth: 140, coinSize: 80, gap: 'lg' } as const;
 
@@ -80,6 +81,7 @@ export function CastingBoard({ tosses, hint }: Props): ReactElement {
                 variant="caption"
                 color="onSurfaceVariant"
                 align="center"
+                maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
                 style={!hasStarted && styles.hiddenCaption}
               >
                 {t(`coin.${face}`)}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/atoms/AppText';
 import { Card } from '../../../components/atoms/Card';
+import { FittedText } from '../../../components/atoms/FittedText';
 import { Row, Stack } from '../../../components/atoms/Stack';
 import { Touchable } from '../../../components/atoms/Touchable';
 import { LineFigure } from '../../../components/molecules/LineFigure';
@@ -43,7 +44,7 @@ export const CastingRow = memo(function CastingRow({ casting }: Props): ReactEle
               <AppText variant="captionStrong" color="secondary">
                 {formatDate(getLocalDate(clock, createdAt), 'medium')}
               </AppText>
-              <AppText variant="bodyStrong">{getNumberedName(primary)}</AppText>
+              <FittedText variant="bodyStrong">{getNumberedName(primary)}</FittedText>
               {transformed !== null && (
                 <AppText variant="caption" color="onSurfaceVariant">
                   {t('history.transformed', { name: getName(transformed) })}

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/atoms/AppText';
 import { Row, Stack } from '../../../components/atoms/Stack';
 import { TONE_COLORS } from '../../../components/atoms/tones';
 import type { NameAnalysis } from '../../../features/names';
-import { radius, spacing, useTheme } from '../../../theme';
+import { estimateMinLabelWidth, radius, SCREEN_GUTTER, spacing, useTheme } from '../../../theme';
 
 export type ComparisonCell = { value: string; caption: string; isHighlighted: boolean };
 
@@ -16,59 +16,73 @@ type Props = {
   getCell: (analysis: NameAnalysis) => ComparisonCell | null;
 };
 
+const EMPTY_CELL: ComparisonCell = { value: '–', caption: '', isHighlighted: false };
+const CELL_PADDING = 2;
 /** Three columns leave no room for larger text. */
-const MAX_FONT_SCALE = 1.3;
+const MAX_COLUMN_FONT_SCALE = 1.3;
+const COLUMN_TEXT_PROPS = {
+  align: 'center',
+  maxFontSizeMultiplier: MAX_COLUMN_FONT_SCALE,
+} as const;
 
-/** One aspect of each compared name, in the columns of ComparisonHero. */
+/** Returns true if each caption fits its column of a card without a broken word. */
+function useCanFitColumns(captions: string[]): boolean {
+  const { script } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const rowWidth = width - 2 * (SCREEN_GUTTER + spacing.sm) - (captions.length - 1) * spacing.xxs;
+  const captionWidth = estimateMinLabelWidth(captions, Math.min(fontScale, MAX_COLUMN_FONT_SCALE));
+  return script.usesSystemFont || captionWidth + 2 * CELL_PADDING <= rowWidth / captions.length;
+}
+
+/** One aspect of each compared name: in the columns of ComparisonHero, or one name to a line. */
 export function ComparisonRow({ label, analyses, getCell }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const cells = analyses.map(analysis => getCell(analysis) ?? EMPTY_CELL);
+  const hasColumns = useCanFitColumns(cells.map(({ caption }) => caption));
+  const textProps = hasColumns ? COLUMN_TEXT_PROPS : {};
+  const CellContainer = hasColumns ? Row : Stack;
 
-  function renderCell(analysis: NameAnalysis, index: number): ReactElement {
-    const { value, caption, isHighlighted } = getCell(analysis) ?? { value: '–', caption: '' };
+  function renderCell(
+    { value, caption, isHighlighted }: ComparisonCell,
+    index: number,
+  ): ReactElement {
+    const { fullName } = analyses[index];
     const { background, foreground } = TONE_COLORS[isHighlighted ? 'gold' : 'neutral'];
     return (
-      <Stack
+      <View
         key={index}
         accessible
         role="group"
-        aria-label={[analysis.fullName, value, caption].join(t('listSeparator'))}
-        gap="none"
-        justify="center"
-        isFlexible
-        style={[styles.cell, { backgroundColor: colors[background] }]}
+        aria-label={[fullName, value, caption].join(t('listSeparator'))}
+        style={[
+          styles.cell,
+          hasColumns ? styles.column : styles.line,
+          { backgroundColor: colors[background] },
+        ]}
       >
-        <AppText
-          variant="bodyStrong"
-          isUserText
-          color={foreground}
-          align="center"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
-          {value}
+        <AppText variant="bodyStrong" isUserText color={foreground} {...textProps}>
+          {hasColumns || value === fullName ? value : `${fullName} · ${value}`}
         </AppText>
-        <AppText
-          variant="caption"
-          color={foreground}
-          align="center"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
+        <AppText variant="caption" color={foreground} {...textProps}>
           {caption}
         </AppText>
-      </Stack>
+      </View>
     );
   }
 
   return (
     <Stack gap="xxs">
       {label !== undefined && <AppText variant="label">{label}</AppText>}
-      <Row gap="xxs" align="stretch">
-        {analyses.map(renderCell)}
-      </Row>
+      <CellContainer gap="xxs" align="stretch">
+        {cells.map(renderCell)}
+      </CellContainer>
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  cell: { borderRadius: radius.field, paddingHorizontal: spacing.xxs, paddingVertical: spacing.xs },
+  cell: { borderRadius: radius.field, paddingVertical: spacing.xs },
+  column: { flex: 1, justifyContent: 'center', paddingHorizontal: CELL_PADDING },
+  line: { paddingHorizontal: spacing.sm },
 });

@@ -80,7 +80,7 @@ export function ComparisonTable({ analyses, subject }: Props): ReactElement {
     <>
       <ComparisonHero analyses={analyses} />
       <UnknownCharactersNotice characters={analyses.flatMap(({ characters }) => characters)} />
-      <Card>
+      <Card padding="sm">
         <ComparisonRow
           label={getTermName('concept.kangxi_strokes')}
           analyses={analyses}
@@ -104,7 +104,7 @@ export function ComparisonTable({ analyses, subject }: Props): ReactElement {
       {subject && (
         <>
           <FitSubjectPicker subject={subject} />
-          <Card>
+          <Card padding="sm">
             <ComparisonRow
               analyses={analyses}
               getCell={analysis => getFitCell(analysis, subject.needs)}

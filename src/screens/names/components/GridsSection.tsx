@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/atoms/AppText';
 import { Card } from '../../../components/atoms/Card';
+import { FittedText } from '../../../components/atoms/FittedText';
 import { Row, Stack } from '../../../components/atoms/Stack';
 import { Notice } from '../../../components/molecules/Notice';
 import { Term } from '../../../components/molecules/Term';
@@ -36,7 +37,7 @@ function GridCard({ gridKey, number }: { gridKey: GridKey; number: number }): Re
           <ElementLabel element={getNumberElement(number)} variant="captionStrong" />
         </Stack>
         <Stack gap="none" isFlexible>
-          <AppText variant="bodyStrong">{title}</AppText>
+          <FittedText variant="bodyStrong">{title}</FittedText>
           <AppText variant="bodySmall" color="onSurfaceVariant">
             {meaning}
           </AppText>
@@ -67,5 +68,5 @@ export function GridsSection({ analysis, grids }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   gridCard: { paddingTop: spacing.xs },
-  number: { minWidth: sizes.input },
+  number: { minWidth: sizes.input, flexShrink: 0 },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { AppText } from '../../../components/atoms/AppText';
 import { Card } from '../../../components/atoms/Card';
@@ -25,11 +25,13 @@ const CONTOUR_PATHS: Record<Tone, string> = {
 export function SoundCard({ pattern }: Props): ReactElement {
   const { t } = useTranslation('names');
   const { colors } = useTheme();
+  // A row holds at most three tone names, so four syllables form two rows of two.
+  const flexBasis = pattern.syllables.length === 4 ? '40%' : '28%';
   return (
     <Card gap="md">
       <Row gap="sm" align="flex-start" justify="center" canWrap>
         {pattern.syllables.map(({ pinyin, tone }, index) => (
-          <Stack key={index} accessible gap="xxs" align="center" style={styles.syllable}>
+          <Stack key={index} accessible gap="xxs" align="center" style={{ flexBasis, flexGrow: 1 }}>
             <View aria-hidden>
               <Svg width={CONTOUR_SIZE} height={CONTOUR_SIZE}>
                 <Rect
@@ -75,5 +77,3 @@ export function SoundCard({ pattern }: Props): ReactElement {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ syllable: { flexBasis: '20%', flexGrow: 1 } });

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/atoms/AppText';
 import { Card } from '../../../components/atoms/Card';
+import { FittedText } from '../../../components/atoms/FittedText';
 import { Glyph } from '../../../components/atoms/Glyph';
 import { Icon } from '../../../components/atoms/Icon';
 import { Row, Stack } from '../../../components/atoms/Stack';
@@ -17,8 +18,7 @@ import type { Element, ElementRole } from '../../../features/cycle';
 import { getTermGlyph } from '../../../features/glossary';
 import { getThreeTalents, type GridKey, type Grids } from '../../../features/names';
 import { useTerms } from '../../../hooks/useTerms';
-import { spacing } from '../../../theme';
-import { ElementLabel } from './ElementLabel';
+import { sizes, spacing } from '../../../theme';
 
 type Props = { grids: Grids };
 
@@ -38,10 +38,14 @@ function Talent({ gridKey, element }: { gridKey: GridKey; element: Element }): R
       <Glyph size="pillar" color={element}>
         {getTermGlyph(`element.${element}`)}
       </Glyph>
-      {getDistinctGlyph(`element.${element}`) !== null && <ElementLabel element={element} />}
-      <AppText variant="caption" color="onSurfaceVariant" align="center">
+      {getDistinctGlyph(`element.${element}`) !== null && (
+        <FittedText variant="label" color={element} align="center">
+          {getTermName(`element.${element}`)}
+        </FittedText>
+      )}
+      <FittedText variant="caption" color="onSurfaceVariant" align="center">
         {getTermName(`grid.${gridKey}`)}
-      </AppText>
+      </FittedText>
     </Stack>
   );
 }
@@ -78,4 +82,7 @@ export function TalentsSection({ grids }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ relation: { marginTop: spacing.md } });
+const styles = StyleSheet.create({
+  // The arrow takes no width from the labels beside it.
+  relation: { marginTop: spacing.md, marginHorizontal: -sizes.icon / 2 },
+});

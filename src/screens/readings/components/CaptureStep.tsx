@@ -21,6 +21,8 @@ type Props = { kind: PhotoReadingKind; onCapture: (photo: Photo) => void };
 
 type PhotoSource = 'camera' | 'library';
 
+/** A larger tip would cover the viewfinder. */
+const MAX_TIP_FONT_SCALE = 1.4;
 const INITIAL_POSITIONS: Record<PhotoReadingKind, CameraPosition> = { palm: 'back', face: 'front' };
 
 export function CaptureStep({ kind, onCapture }: Props): ReactElement {
@@ -66,7 +68,7 @@ export function CaptureStep({ kind, onCapture }: Props): ReactElement {
       {failedSource ? (
         <Notice tone="error" message={t(`capture.${failedSource}Error`)} />
       ) : (
-        <AppText variant="bodySmall" align="center">
+        <AppText variant="bodySmall" align="center" maxFontSizeMultiplier={MAX_TIP_FONT_SCALE}>
           {t(`${kind}.tip`)}
         </AppText>
       )}

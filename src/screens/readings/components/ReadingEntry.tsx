@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/atoms/AppText';
 import { Badge } from '../../../components/atoms/Badge';
 import { Card } from '../../../components/atoms/Card';
+import { FittedText } from '../../../components/atoms/FittedText';
 import { Glyph } from '../../../components/atoms/Glyph';
 import { Icon } from '../../../components/atoms/Icon';
 import { Row, Stack } from '../../../components/atoms/Stack';
@@ -41,7 +42,7 @@ export function ReadingEntry({ kind, onPress }: Props): ReactElement {
           </Glyph>
         </Stack>
         <Stack gap="xxs" align="flex-start" isFlexible>
-          <AppText variant="heading">{t(`${kind}.title`)}</AppText>
+          <FittedText variant="bodyStrong">{t(`${kind}.title`)}</FittedText>
           {kind === 'name' ? (
             <Badge label={t('readings.free')} />
           ) : (

@@ -5,6 +5,7 @@ import { Row, Stack } from '../../../components/atoms/Stack';
 import { HeroCard } from '../../../components/molecules/HeroCard';
 import { BranchGlyph, PillarGlyphs, StemGlyph } from '../../../components/molecules/PillarGlyphs';
 import { ZodiacArtwork } from '../../../components/molecules/ZodiacArtwork';
+import { COLUMN_LABEL_PROPS } from '../../../components/organisms/chart/pillarLabels';
 import { PILLAR_POSITIONS } from '../../../features/chart';
 import { getYearPillar, type Pillar } from '../../../features/cycle';
 import type { ReportSubject } from '../../../features/points';
@@ -36,7 +37,7 @@ function NatalCover({ birth, pillars }: Omit<Props, 'subject'>): ReactElement {
       <Row gap="xxs" align="flex-end">
         {pillars.map(({ stem, branch }, pillarIndex) => (
           <Stack key={pillarIndex} gap="none" align="center" isFlexible>
-            <AppText variant="captionStrong" color="onSurfaceVariant">
+            <AppText variant="captionStrong" color="onSurfaceVariant" {...COLUMN_LABEL_PROPS}>
               {t(`positions.${PILLAR_POSITIONS[pillarIndex]}`)}
             </AppText>
             <StemGlyph stem={stem} size="pillar" />

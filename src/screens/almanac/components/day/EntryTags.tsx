@@ -23,7 +23,7 @@ export function EntryTags({ entries }: Props): ReactElement {
       {entries.map(({ glyph, name }) => (
         <Row key={glyph} gap="xxs" style={[styles.tag, { backgroundColor: colors.surface }]}>
           {selectDistinctGlyphs(glyph, name) !== null && (
-            <Glyph aria-hidden size="caption" color="secondary">
+            <Glyph aria-hidden size="caption" color="secondary" style={styles.glyph}>
               {glyph}
             </Glyph>
           )}
@@ -35,6 +35,7 @@ export function EntryTags({ entries }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  glyph: { flexShrink: 0 },
   tag: {
     maxWidth: '100%',
     paddingHorizontal: spacing.xs,

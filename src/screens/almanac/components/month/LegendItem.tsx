@@ -10,7 +10,7 @@ type Props = { kind: MarkerKind; label: string };
 
 export function LegendItem({ kind, label }: Props): ReactElement {
   return (
-    <Row gap="xxs" style={styles.item}>
+    <Row accessible gap="xxs" style={styles.item}>
       <DayMarker kind={kind} color={kind === 'suitable' ? 'secondary' : 'primary'} />
       <AppText variant="caption" color="onSurfaceVariant">
         {label}

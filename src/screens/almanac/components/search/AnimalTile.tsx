@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../../../components/atoms/AppText';
+import { FittedText } from '../../../../components/atoms/FittedText';
 import { Touchable } from '../../../../components/atoms/Touchable';
 import { ZodiacArtwork } from '../../../../components/molecules/ZodiacArtwork';
 import { radius, spacing, useTheme } from '../../../../theme';
@@ -27,13 +27,13 @@ export function AnimalTile({ branch, isSelected, isDisabled, onPress }: Props): 
       ]}
     >
       <ZodiacArtwork branch={branch} size={ARTWORK_SIZE} />
-      <AppText
+      <FittedText
         variant="captionStrong"
         color={isSelected ? 'onInverseSurface' : 'onSurface'}
         align="center"
       >
         {getAnimalName(branch)}
-      </AppText>
+      </FittedText>
     </Touchable>
   );
 }

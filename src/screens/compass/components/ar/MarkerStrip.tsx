@@ -37,7 +37,7 @@ function selectCameraHeading(state: CompassState): number | null {
 
 function Marker({ mountain, width }: { mountain: Mountain; width: number }): ReactElement {
   const { colors } = useTheme();
-  const { getPalaceName } = useCompassLabels();
+  const { getPalaceName, getMountainCode } = useCompassLabels();
   const isFirstOfDirection = mountain.positionIndex === 0;
   const isCenterOfDirection = mountain.positionIndex === 1;
   return (
@@ -63,7 +63,7 @@ function Marker({ mountain, width }: { mountain: Mountain; width: number }): Rea
           {getTermGlyph(mountain.termId)}
         </Glyph>
         <AppText variant="captionStrong" allowFontScaling={false}>
-          {mountain.code}
+          {getMountainCode(mountain)}
         </AppText>
       </View>
       {isCenterOfDirection && <Badge label={getPalaceName(mountain.direction)} tone="gold" />}

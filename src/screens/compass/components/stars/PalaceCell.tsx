@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../../../components/atoms/AppText';
 import { Card } from '../../../../components/atoms/Card';
+import { FittedText } from '../../../../components/atoms/FittedText';
 import { Icon } from '../../../../components/atoms/Icon';
 import { Row, Stack } from '../../../../components/atoms/Stack';
 import type {
@@ -45,13 +45,13 @@ export function PalaceCell({ chart, palace, rooms, onPress }: Props): ReactEleme
       style={[styles.cell, { borderColor }]}
     >
       <Stack gap="xxs" align="center" style={styles.content}>
-        <AppText variant="caption" color="onSurfaceVariant" align="center">
+        <FittedText variant="caption" color="onSurfaceVariant" align="center">
           {getPalaceLabel(palace)}
-        </AppText>
+        </FittedText>
         <StarNumbers stars={stars} />
-        <AppText variant="captionStrong" color={THEME_COLORS[theme]} align="center">
+        <FittedText variant="captionStrong" color={THEME_COLORS[theme]} align="center">
           {t(`theme.${theme}.name`)}
-        </AppText>
+        </FittedText>
         {palaceRooms.length > 0 && (
           <Row gap="xxs" justify="center" canWrap>
             {palaceRooms.map(room => (
@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
     borderWidth: 2,
   },
-  content: { paddingVertical: spacing.xs },
+  content: { paddingVertical: spacing.xs, paddingHorizontal: 2 },
 });

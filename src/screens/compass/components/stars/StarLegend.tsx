@@ -7,6 +7,7 @@ import { Card } from '../../../../components/atoms/Card';
 import { Row } from '../../../../components/atoms/Stack';
 import { Term } from '../../../../components/molecules/Term';
 import { useStarTiming } from '../../../../hooks/useStarTiming';
+import { spacing } from '../../../../theme';
 import { STAR_ROLES } from './starRoles';
 
 export function StarLegend(): ReactElement {
@@ -28,4 +29,4 @@ export function StarLegend(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ item: { width: '50%' } });
+const styles = StyleSheet.create({ item: { width: '50%', paddingRight: spacing.xs } });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { AppText } from '../../../../components/atoms/AppText';
 import { Row } from '../../../../components/atoms/Stack';
@@ -12,9 +12,11 @@ type Props = { lineStyle: LineStyle; label: string; value?: string };
 export function LegendRow({ lineStyle, label, value }: Props): ReactElement {
   return (
     <Row accessible gap="xs" style={styles.row}>
-      <Svg width={28} height={8}>
-        <Connector from={{ x: 2, y: 4 }} to={{ x: 26, y: 4 }} {...lineStyle} />
-      </Svg>
+      <View aria-hidden>
+        <Svg width={28} height={8}>
+          <Connector from={{ x: 2, y: 4 }} to={{ x: 26, y: 4 }} {...lineStyle} />
+        </Svg>
+      </View>
       <Row gap="none" justify="space-between" canWrap isFlexible>
         <AppText variant="bodySmall" color="onSurfaceVariant" style={styles.label}>
           {label}

@@ -47,7 +47,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingVertical: spacing.xxs,
-    paddingHorizontal: 2,
     borderRadius: radius.field,
     borderWidth: 1,
   },

@@ -14,7 +14,7 @@ export function FigureLabel({
   children,
 }: Props & { children: ReactNode }): ReactElement {
   return (
-    <AppText variant="captionStrong" color={color} {...COLUMN_LABEL_PROPS}>
+    <AppText variant="caption" color={color} {...COLUMN_LABEL_PROPS}>
       {children}
     </AppText>
   );

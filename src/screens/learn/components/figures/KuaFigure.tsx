@@ -38,7 +38,7 @@ export function KuaFigure({ chart: { kuaNumber } }: Props): ReactElement {
   }
 
   return (
-    <Card padding="xs">
+    <Card padding="xxs">
       <TileGrid columnCount={3}>{GRID_PALACES.map(renderPalace)}</TileGrid>
     </Card>
   );

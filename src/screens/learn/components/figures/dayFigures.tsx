@@ -34,7 +34,7 @@ function useUpcomingDays(): (AlmanacDay & { label: string })[] {
 export function DayOfficersFigure(): ReactElement {
   const days = useUpcomingDays();
   return (
-    <Card padding="xs">
+    <Card padding="xxs">
       <TileGrid columnCount={3}>
         {days.map(({ date, officer, label }, index) => {
           const termId = getTermId('officer', officer);
@@ -56,7 +56,7 @@ export function DayRelationsFigure({ chart }: { chart: Chart }): ReactElement {
   const days = useUpcomingDays();
   const [{ branch: yearBranch }] = chart.pillars;
   return (
-    <Card padding="xs" gap="xxs">
+    <Card padding="xxs" gap="xxs">
       <Row gap="xs" justify="center">
         <ZodiacArtwork branch={yearBranch} size={32} />
         <Term id={getTermId('branch', yearBranch)} variant="bodyStrong" />

@@ -44,7 +44,7 @@ export function TenGodsFigure({ chart: { dayMaster } }: Props): ReactElement {
         const element = getRoleElement(getStemElement(dayMaster), role);
         return (
           <Stack key={role} gap="none">
-            <Row justify="space-between" style={styles.roleHeader}>
+            <Row gap="xxs" justify="space-between" canWrap style={styles.roleHeader}>
               <Term id={`role.${role}`} />
               <AppText variant="label" color={element}>
                 {getTermName(`element.${element}`)}
