@@ -31,10 +31,21 @@ export class FakeStorage implements KeyValueStorage {
   }
 }
 
-/** A running clock that starts at the real time, which the emulators also use. */
 export class FakeClock implements Clock {
   utcOffsetMin = 0;
   private skewMs = 0;
+
+  /**
+   * Runs from startInstant (ISO 8601) in UTC. By default it runs at the real time, as the emulators
+   * do, in the zone where the hour is 11, so that the local date never changes during a test.
+   */
+  constructor(startInstant?: string) {
+    if (startInstant) {
+      this.skewMs = Date.parse(startInstant) - Date.now();
+    } else {
+      this.utcOffsetMin = (11 - new Date().getUTCHours()) * 60;
+    }
+  }
 
   getNow(): number {
     return Date.now() + this.skewMs;
@@ -42,10 +53,6 @@ export class FakeClock implements Clock {
 
   getUtcOffsetMin(): number {
     return this.utcOffsetMin;
-  }
-
-  setNow(epochMs: number): void {
-    this.skewMs = epochMs - Date.now();
   }
 
   advanceDays(dayCount: number): void {

@@ -5,9 +5,11 @@ import type { SeedOptions } from '../../dev/seedAccount';
 /** Longer than the app's request lifetime, because the emulator resolves contention by lock timeout. */
 const REQUEST_LIFETIME_MS = 60_000;
 
-/** Returns the UTC date that is dayOffset days from now. */
+const START_TIME_MS = Date.now();
+
+/** Returns the UTC date dayOffset days after the test file started, so midnight does not change it. */
 export function getUtcDate(dayOffset = 0) {
-  return new Date(Date.now() + dayOffset * 86_400_000).toISOString().slice(0, 10);
+  return new Date(START_TIME_MS + dayOffset * 86_400_000).toISOString().slice(0, 10);
 }
 
 /** Seeds an account and returns it with its callables. */

@@ -4,6 +4,7 @@ import { readLedgerSummary } from '../../dev/emulatorAdmin';
 import { getUserCollection } from '../../functions/src/documents';
 import { runAccountTransaction } from '../../functions/src/ledger';
 import {
+  beginReading,
   finishReading,
   getAttemptCounterRef,
 } from '../../functions/src/readings/readingTransactions';
@@ -27,6 +28,11 @@ async function submitReading(user, overrides = {}) {
   return user.callFunction('submitReading', await createRequest(overrides));
 }
 
+async function beginAttempt({ uid }) {
+  const request = await createRequest();
+  return runAccountTransaction(uid, account => beginReading(account, request));
+}
+
 async function readDocuments({ uid }, collectionName) {
   return (await getUserCollection(uid, collectionName).get()).docs.map(document => document.data());
 }
@@ -34,6 +40,8 @@ async function readDocuments({ uid }, collectionName) {
 async function expectBalance({ uid }, pointBalance) {
   expect(await readLedgerSummary(uid)).toMatchObject({ pointBalance, ledgerSum: pointBalance });
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 describe('a successful reading', () => {
   test.each(PHOTO_READING_KINDS)(
@@ -209,9 +217,11 @@ test('two concurrent readings cannot spend the same points', async () => {
 test('the attempt after the last one of the day is refused, even for a member', async () => {
   const user = await createTestUser({ isMember: true });
   await getAttemptCounterRef(user.uid).set({ utcDate: getUtcDate(), attemptCount: 99 });
-  await submitReading(user, { image: BLANK_PHOTO.base64 });
+  // The transactions run in this process, where the date can be fixed.
+  jest.spyOn(Date, 'now').mockReturnValue(Date.parse(getUtcDate()));
+  await beginAttempt(user);
 
-  await expectRefusal(submitReading(user), 'daily_limit');
+  await expectRefusal(beginAttempt(user), 'daily_limit');
 });
 
 test("yesterday's attempts do not count towards the daily limit", async () => {

@@ -5,8 +5,7 @@ import { openTab, pressControl, relaunchApp, renderSignedInApp, t } from '../sup
 
 /** Signs in on 2027-01-07, a 丙戌 day that scores 69 for the seeded profile. */
 function launchApp(openingHiddenUntil = null, serviceOverrides = {}) {
-  const clock = new FakeClock();
-  clock.setNow(Date.parse('2027-01-07T09:00:00Z'));
+  const clock = new FakeClock('2027-01-07T09:00Z');
   return renderSignedInApp({ openingHiddenUntil }, { clock, ...serviceOverrides });
 }
 

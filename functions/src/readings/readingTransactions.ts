@@ -80,8 +80,8 @@ async function readFinishedResponse(
 }
 
 /** Counts by UTC date in a document of its own, which deleting readings does not reset. */
-async function countAttempt({ uid, transaction }: Account): Promise<void> {
-  const utcDate = new Date().toISOString().slice(0, 10);
+async function countAttempt({ uid, transaction }: Account, nowMs: number): Promise<void> {
+  const utcDate = new Date(nowMs).toISOString().slice(0, 10);
   const counter = await transaction.get(getAttemptCounterRef(uid));
   const attemptCount: number = counter.get('utcDate') === utcDate ? counter.get('attemptCount') : 0;
   if (attemptCount >= MAX_DAILY_READING_ATTEMPTS) {
@@ -104,7 +104,7 @@ export async function beginReading(
   }
   assertNotExpired(request.expiresAt);
   assertSufficientBalance(account, getPricePoints(account));
-  await countAttempt(account);
+  await countAttempt(account, Date.now());
   writeReading(account, request, { status: 'pending', text: null });
   return null;
 }
