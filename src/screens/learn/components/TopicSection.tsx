@@ -5,6 +5,7 @@ import { Badge } from '../../../components/atoms/Badge';
 import { Row, Stack } from '../../../components/atoms/Stack';
 import { SectionTitle } from '../../../components/molecules/SectionTitle';
 import { LESSONS, type LessonId, type LessonTopic } from '../../../features/learn';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { spacing } from '../../../theme';
 import { LessonRow } from './LessonRow';
 
@@ -16,13 +17,14 @@ type Props = {
 
 export function TopicSection({ topic, completedIds, onOpenLesson }: Props): ReactElement {
   const { t } = useTranslation('learn');
+  const hasLargeText = useHasLargeText();
   const lessons = LESSONS.filter(lesson => lesson.topic === topic);
   const completedCount = lessons.filter(lesson => completedIds.has(lesson.id)).length;
 
   return (
     <Stack gap="xs" style={styles.section}>
-      <Row justify="space-between">
-        <Stack isFlexible>
+      <Row justify="space-between" canWrap={hasLargeText}>
+        <Stack isFlexible={!hasLargeText} style={styles.title}>
           <SectionTitle title={t(`topics.${topic}`)} />
         </Stack>
         <Badge
@@ -42,4 +44,7 @@ export function TopicSection({ topic, completedIds, onOpenLesson }: Props): Reac
   );
 }
 
-const styles = StyleSheet.create({ section: { paddingTop: spacing.sm } });
+const styles = StyleSheet.create({
+  section: { paddingTop: spacing.sm },
+  title: { maxWidth: '100%' },
+});

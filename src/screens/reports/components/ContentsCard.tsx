@@ -34,10 +34,10 @@ export function ContentsCard({ sections, readableCount, onSelect }: Props): Reac
             <AppText variant="label" color="secondary" style={styles.number}>
               {sectionIndex + 1}
             </AppText>
-            <AppText color={isReadable ? 'onSurface' : 'onSurfaceVariant'} style={styles.title}>
-              {title}
-            </AppText>
-            {isPreview && isReadable && <Badge tone="gold" label={t('reader.free')} />}
+            <Row gap="none" justify="space-between" canWrap isFlexible>
+              <AppText color={isReadable ? 'onSurface' : 'onSurfaceVariant'}>{title}</AppText>
+              {isPreview && isReadable && <Badge tone="gold" label={t('reader.free')} />}
+            </Row>
             <Icon icon={isReadable ? ChevronRight : Lock} color="outline" size="smallIcon" />
           </Row>
         );
@@ -68,6 +68,5 @@ export function ContentsCard({ sections, readableCount, onSelect }: Props): Reac
 
 const styles = StyleSheet.create({
   number: { minWidth: spacing.sm },
-  title: { flex: 1 },
   lockedRow: { minHeight: sizes.touchTarget },
 });

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/atoms/AppText';
 import { Badge } from '../../../components/atoms/Badge';
 import { Card } from '../../../components/atoms/Card';
+import { FittedText } from '../../../components/atoms/FittedText';
 import { HeroTheme } from '../../../components/atoms/HeroTheme';
 import { Icon } from '../../../components/atoms/Icon';
 import { Row, Stack } from '../../../components/atoms/Stack';
@@ -39,7 +40,7 @@ export function ReportCard({ subject, profile, dayPillar }: Props): ReactElement
           </HeroTheme>
         </Stack>
         <Stack gap="xxs" align="flex-start" isFlexible>
-          <AppText variant="bodyStrong">{title}</AppText>
+          <FittedText variant="bodyStrong">{title}</FittedText>
           <Badge
             tone={status === 'unlocked' ? 'neutral' : 'gold'}
             label={t(`access.${status}`, { points: REPORT_PRICE_POINTS })}

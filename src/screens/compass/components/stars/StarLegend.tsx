@@ -29,4 +29,6 @@ export function StarLegend(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ item: { width: '50%', paddingRight: spacing.xs } });
+const styles = StyleSheet.create({
+  item: { minWidth: '50%', maxWidth: '100%', paddingRight: spacing.xs },
+});
