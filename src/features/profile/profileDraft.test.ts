@@ -25,8 +25,11 @@ function createDraft(overrides = {}) {
   };
 }
 
-function validateDraft(overrides = {}, { isSelf = false } = {}) {
-  return validateProfileDraft(createDraft(overrides), { today: '2027-01-07', isSelf });
+function validateDraft(
+  overrides = {},
+  { isSelf = false, nowMs = Date.parse('2027-01-07T09:00Z') } = {},
+) {
+  return validateProfileDraft(createDraft(overrides), { today: '2027-01-07', nowMs, isSelf });
 }
 
 const FOLD_BIRTH = { place: BEIJING, date: createDate('1990-9-16'), timeText: '01:30' };
@@ -54,6 +57,17 @@ describe('validateProfileDraft', () => {
       time: 'time_invalid',
       place: 'place_required',
     });
+  });
+
+  test('accepts a date that has begun at the birthplace but not on the device', () => {
+    const nowMs = Date.parse('2027-01-07T23:00Z');
+
+    const { profile } = validateDraft(
+      { date: createDate('2027-1-8'), timeText: '06:00' },
+      { nowMs },
+    );
+
+    expect(profile).toMatchObject({ birthDate: '2027-01-08' });
   });
 
   test('stores no time when it is unknown', () => {

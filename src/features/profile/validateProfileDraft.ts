@@ -1,5 +1,6 @@
+import { getClockReading } from '../calendar';
 import { computeChart } from '../chart';
-import { findNearestCity, type City } from '../places';
+import { findNearestCity, getZoneOffsetMin, type City } from '../places';
 import type { ProfileData } from '../records';
 import { resolveBirthClock, type BirthClock } from './birthClock';
 import { validateBirthDate, type DateError } from './birthDate';
@@ -92,16 +93,20 @@ function buildProfile(
   };
 }
 
-/** today is the device's date. isSelf is true for the account holder's own profile. */
+/**
+ * today is the device's date. Once the birthplace is known, its own date at nowMs applies, which can
+ * be a day ahead. isSelf is true for the account holder's own profile.
+ */
 export function validateProfileDraft(
   draft: ProfileDraft,
-  { today, isSelf }: { today: string; isSelf: boolean },
+  { today, nowMs, isSelf }: { today: string; nowMs: number; isSelf: boolean },
 ): ProfileValidation {
-  const { date: birthDate, error: dateError } = validateBirthDate(draft.date, today, isSelf);
   const birthTime = draft.timeUnknown ? null : parseClockTime(draft.timeText);
   const isTimeValid = draft.timeUnknown || birthTime !== null;
   const { place, nearestCity, errors: placeErrors } = resolvePlace(draft);
   const tzName = place && (draft.selectedTzName ?? place.tzName);
+  const currentDate = tzName ? getClockReading(nowMs, getZoneOffsetMin(tzName, nowMs)).date : today;
+  const { date: birthDate, error: dateError } = validateBirthDate(draft.date, currentDate, isSelf);
   const clock =
     tzName && birthDate && isTimeValid
       ? resolveBirthClock(draft, tzName, birthDate, birthTime)

@@ -9,6 +9,7 @@ import {
   type ProfileValidation,
 } from '../../../features/profile';
 import type { ProfileData } from '../../../features/records';
+import { useServices } from '../../../hooks/useServices';
 import { useToday } from '../../../hooks/useToday';
 
 type Options = { initialProfile?: ProfileData; isSelf: boolean };
@@ -27,13 +28,14 @@ export type ProfileFormState = {
 /** Reads initialProfile once, so a change pulled from another device never replaces typed values. */
 export function useProfileForm({ initialProfile, isSelf }: Options): ProfileFormState {
   const { t } = useTranslation('profile');
+  const { clock } = useServices();
   const today = useToday();
   const [initialDraft] = useState(() => createProfileDraft(initialProfile));
   const [draft, setDraft] = useState(initialDraft);
   const [areErrorsVisible, setAreErrorsVisible] = useState(false);
   const validation = useMemo(
-    () => validateProfileDraft(draft, { today, isSelf }),
-    [draft, today, isSelf],
+    () => validateProfileDraft(draft, { today, nowMs: clock.getNow(), isSelf }),
+    [draft, today, clock, isSelf],
   );
   const visibleErrors: ProfileErrors = areErrorsVisible ? validation.errors : {};
   return {
