@@ -5,7 +5,7 @@ import { BarChart } from 'react-native-gifted-charts';
 import type { Chart } from '../../../features/chart';
 import { ELEMENTS } from '../../../features/cycle';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { radius, spacing, useTheme } from '../../../theme';
+import { radius, useTheme } from '../../../theme';
 import { AppText } from '../../atoms/AppText';
 import { COLUMN_LABEL_PROPS } from './pillarLabels';
 
