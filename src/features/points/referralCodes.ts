@@ -17,7 +17,9 @@ export function createReferralCode(getRandomIndex: (length: number) => number): 
 
 /** Converts a typed code to its stored form: upper case, half-width, without spaces or punctuation. */
 export function normalizeReferralCode(input: string): string {
-  return input.normalize('NFKC').replace(SEPARATOR_PATTERN, '').toUpperCase();
+  const code = input.normalize('NFKC').replace(SEPARATOR_PATTERN, '').toUpperCase();
+  // Input of only punctuation stays non-empty, so that it is reported as an unknown code.
+  return code || input.trim();
 }
 
 export function isReferralCodeWellFormed(normalizedCode: string): boolean {
