@@ -8,7 +8,9 @@ export function findTextFaults(page: Page): Promise<string[]> {
     .evaluateAll(elements =>
       elements.flatMap(element => {
         const textNode = element.firstChild;
-        if (!(textNode instanceof Text)) {
+        // Text that is clamped to several lines is an intentional excerpt.
+        const isExcerpt = getComputedStyle(element).webkitLineClamp !== 'none';
+        if (!(textNode instanceof Text) || isExcerpt) {
           return [];
         }
         const lineHeight = parseFloat(getComputedStyle(element).lineHeight);

@@ -2,6 +2,7 @@ import { useNavigation, useNavigationState, useRoute } from '@react-navigation/n
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { AppText } from '../atoms/AppText';
 import { IconButton } from '../atoms/IconButton';
@@ -24,6 +25,13 @@ export function ScreenHeader({ title, eyebrow, actions }: ScreenHeaderProps): Re
   const isPushed = useNavigationState(state => state.routes[0].key !== route.key);
   const hasCompactTitle = useIsCompact() || title.length > MAX_LARGE_TITLE_LENGTH;
   const actionRow = actions ? <Row gap="xs">{actions}</Row> : null;
+  // Large text leaves no room for the title beside the actions.
+  const hasFullWidthTitle = useHasLargeText() && !isPushed && actionRow !== null;
+  const heading = (
+    <AppText role="heading" variant={hasCompactTitle ? 'compactTitle' : 'title'}>
+      {title}
+    </AppText>
+  );
   return (
     <Stack>
       {isPushed && (
@@ -39,12 +47,11 @@ export function ScreenHeader({ title, eyebrow, actions }: ScreenHeaderProps): Re
               {eyebrow}
             </AppText>
           )}
-          <AppText role="heading" variant={hasCompactTitle ? 'compactTitle' : 'title'}>
-            {title}
-          </AppText>
+          {!hasFullWidthTitle && heading}
         </Stack>
         {!isPushed && actionRow}
       </Row>
+      {hasFullWidthTitle && heading}
     </Stack>
   );
 }
