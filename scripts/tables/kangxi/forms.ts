@@ -4,6 +4,9 @@ import { parseCodePoint, readUnihanField } from './unihan';
 /** Traditional name characters that OpenCC would replace with another word, such as 郁 with 鬱. */
 const UNCONVERTED_CHARACTERS = '郁采里斗征咸丑于樑幺';
 
+/** The forms that names use, where OpenCC selects the form of a more common word. */
+const NAME_FORMS: Record<string, string> = { 冲: '沖', 仑: '崙' };
+
 const convertToTraditional = Converter({ from: 'cn', to: 'tw' });
 const convertFromJapanese = Converter({ from: 'jp', to: 'tw' });
 const mainlandIndexes = readUnihanField('OtherMappings', 'kTGH');
@@ -14,7 +17,7 @@ export function getDefaultForm(character: string): string {
   if (UNCONVERTED_CHARACTERS.includes(character)) {
     return character;
   }
-  const form = convertToTraditional(character);
+  const form = NAME_FORMS[character] ?? convertToTraditional(character);
   const isStandardInChinese = big5Codes.has(form) || mainlandIndexes.has(character);
   return isStandardInChinese ? form : convertFromJapanese(form);
 }

@@ -192,3 +192,7 @@ test.each([
 ])('the Japanese form %s is counted as %s', (typed, traditional, strokeCount) => {
   expect(describeGivenCharacter(typed)).toMatchObject({ traditional, strokeCount });
 });
+
+test('冲 is counted as 沖, its form in names', () => {
+  expect(describeGivenCharacter('冲').traditional).toBe('沖');
+});
