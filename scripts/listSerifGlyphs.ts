@@ -5,7 +5,7 @@ const SOURCE_DIRECTORY = path.join(__dirname, '../src');
 
 /** Source files and the tables of classical text. Place names and people's names use the system font. */
 const SERIF_TEXT_PATH =
-  /^(features|components|screens)\/(?!.*\.test\.).*\.tsx?$|^data\/(zhouyi|almanac).*\.json$/;
+  /^(features|components|screens)\/(?!places\/|text\/|.*\.test\.).*\.tsx?$|^data\/(zhouyi|almanac).*\.json$/;
 const CHINESE_CHARACTER = /[\p{Script=Han}\u3001-\u3011\uff01-\uff1f]/gu;
 
 export const PINYIN_CHARACTERS =
