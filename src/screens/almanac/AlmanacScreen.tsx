@@ -7,6 +7,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button } from '../../components/atoms/Button';
 import { Chip } from '../../components/atoms/Chip';
+import { DeferredContent } from '../../components/atoms/DeferredContent';
 import { Row } from '../../components/atoms/Stack';
 import { ChipGroup } from '../../components/molecules/ChipGroup';
 import { Disclaimer } from '../../components/molecules/Disclaimer';
@@ -92,8 +93,10 @@ export function AlmanacScreen(): ReactElement {
         />
       </Row>
       <DaySummary day={selectedDay} eventType={eventType} />
-      <ObservanceList date={date} />
-      <Disclaimer />
+      <DeferredContent>
+        <ObservanceList date={date} />
+        <Disclaimer />
+      </DeferredContent>
       <DatePicker
         isOpen={isPickerOpen}
         date={date}

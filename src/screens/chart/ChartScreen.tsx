@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/atoms/Button';
+import { DeferredContent } from '../../components/atoms/DeferredContent';
 import { IconButton } from '../../components/atoms/IconButton';
 import { Disclaimer } from '../../components/molecules/Disclaimer';
 import { ListRow } from '../../components/molecules/ListRow';
@@ -75,37 +76,41 @@ function ProfileChart({ profile }: { profile: Profile }): ReactElement {
       <UnknownTimeNotice profile={profile} />
       <BoundaryNotices birth={birth} />
       <PortraitCard dayMaster={chart.dayMaster} />
-      <ElementsCard chart={chart} />
-      <BalanceCard chart={chart} />
-      <Button
-        variant="gold"
-        icon={ScrollText}
-        label={isMember ? t('report.member') : t('report.priced', { points: REPORT_PRICE_POINTS })}
-        onPress={() => navigation.navigate('Reports', { profileId })}
-      />
-      <ListRow
-        icon={Layers}
-        title={t('detail.title')}
-        subtitle={t('detail.subtitle')}
-        onPress={() => navigation.navigate('ChartDetail', { profileId })}
-      />
-      <ListRow
-        icon={HeartHandshake}
-        title={t('compatibility.title')}
-        subtitle={t('compatibility.subtitle')}
-        onPress={() => navigation.navigate('Compatibility', { profileId })}
-      />
-      <LuckyItemsCard chart={chart} />
-      <InfluencesCard
-        chart={chart}
-        onOpenTimeline={() => navigation.navigate('LuckTimeline', { profileId })}
-      />
-      <LuckCyclesCard
-        chart={chart}
-        onSelect={cycleIndex => navigation.navigate('LuckTimeline', { profileId, cycleIndex })}
-      />
-      <KuaCard kuaNumber={chart.kuaNumber} />
-      <Disclaimer />
+      <DeferredContent>
+        <ElementsCard chart={chart} />
+        <BalanceCard chart={chart} />
+        <Button
+          variant="gold"
+          icon={ScrollText}
+          label={
+            isMember ? t('report.member') : t('report.priced', { points: REPORT_PRICE_POINTS })
+          }
+          onPress={() => navigation.navigate('Reports', { profileId })}
+        />
+        <ListRow
+          icon={Layers}
+          title={t('detail.title')}
+          subtitle={t('detail.subtitle')}
+          onPress={() => navigation.navigate('ChartDetail', { profileId })}
+        />
+        <ListRow
+          icon={HeartHandshake}
+          title={t('compatibility.title')}
+          subtitle={t('compatibility.subtitle')}
+          onPress={() => navigation.navigate('Compatibility', { profileId })}
+        />
+        <LuckyItemsCard chart={chart} />
+        <InfluencesCard
+          chart={chart}
+          onOpenTimeline={() => navigation.navigate('LuckTimeline', { profileId })}
+        />
+        <LuckCyclesCard
+          chart={chart}
+          onSelect={cycleIndex => navigation.navigate('LuckTimeline', { profileId, cycleIndex })}
+        />
+        <KuaCard kuaNumber={chart.kuaNumber} />
+        <Disclaimer />
+      </DeferredContent>
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/atoms/AppText';
+import { DeferredContent } from '../../components/atoms/DeferredContent';
 import { Notice } from '../../components/molecules/Notice';
 import { UnknownTimeNotice } from '../../components/organisms/chart/UnknownTimeNotice';
 import { Screen } from '../../components/organisms/Screen';
@@ -85,17 +86,19 @@ function LuckTimeline({
       ) : (
         <Notice tone="neutral" message={t('luck.beforeCycles')} />
       )}
-      <YearTimeline
-        key={startDate + endDate}
-        chart={chart}
-        solarYears={listSolarYears(startDate, endDate)}
-      />
-      <AppText variant="caption" color="onSurfaceVariant">
-        {t(`luck.${chart.luckDirection}`, { date: formatDate(luckStartDate) })}
-      </AppText>
-      <AppText variant="caption" color="onSurfaceVariant">
-        {t('luck.datesNote')}
-      </AppText>
+      <DeferredContent>
+        <YearTimeline
+          key={startDate + endDate}
+          chart={chart}
+          solarYears={listSolarYears(startDate, endDate)}
+        />
+        <AppText variant="caption" color="onSurfaceVariant">
+          {t(`luck.${chart.luckDirection}`, { date: formatDate(luckStartDate) })}
+        </AppText>
+        <AppText variant="caption" color="onSurfaceVariant">
+          {t('luck.datesNote')}
+        </AppText>
+      </DeferredContent>
     </Screen>
   );
 }

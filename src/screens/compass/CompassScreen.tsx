@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '../../components/atoms/Button';
+import { DeferredContent } from '../../components/atoms/DeferredContent';
 import { IconButton } from '../../components/atoms/IconButton';
 import { Row } from '../../components/atoms/Stack';
 import { Disclaimer } from '../../components/molecules/Disclaimer';
@@ -81,8 +82,10 @@ function CompassContent({ profile }: { profile: Profile }): ReactElement {
           />
         )}
       </Row>
-      <KuaDirectionsCard store={store} kuaNumber={kuaNumber} />
-      <Disclaimer />
+      <DeferredContent>
+        <KuaDirectionsCard store={store} kuaNumber={kuaNumber} />
+        <Disclaimer />
+      </DeferredContent>
       <GuideSheet isOpen={isGuideOpen} onClose={() => setIsGuideOpen(false)} />
     </Screen>
   );

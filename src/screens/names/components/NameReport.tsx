@@ -3,6 +3,7 @@ import Columns3 from 'lucide-react-native/icons/columns-3';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../../components/atoms/Chip';
+import { DeferredContent } from '../../../components/atoms/DeferredContent';
 import { Disclaimer } from '../../../components/molecules/Disclaimer';
 import { SectionTitle } from '../../../components/molecules/SectionTitle';
 import { Term } from '../../../components/molecules/Term';
@@ -74,21 +75,23 @@ export function NameReport({ reading }: Props): ReactElement {
           }
         />
       ))}
-      {tonePattern && (
-        <>
-          <SectionTitle title={t('sound.title')} />
-          <SoundCard pattern={tonePattern} />
-        </>
-      )}
-      {grids && <GridsSection analysis={analysis} grids={grids} />}
-      {grids && <TalentsSection grids={grids} />}
-      {grids && subject && (
-        <>
-          <FitSubjectPicker subject={subject} />
-          <FitCard analysis={analysis} needs={subject.needs} />
-        </>
-      )}
-      <Disclaimer />
+      <DeferredContent>
+        {tonePattern && (
+          <>
+            <SectionTitle title={t('sound.title')} />
+            <SoundCard pattern={tonePattern} />
+          </>
+        )}
+        {grids && <GridsSection analysis={analysis} grids={grids} />}
+        {grids && <TalentsSection grids={grids} />}
+        {grids && subject && (
+          <>
+            <FitSubjectPicker subject={subject} />
+            <FitCard analysis={analysis} needs={subject.needs} />
+          </>
+        )}
+        <Disclaimer />
+      </DeferredContent>
     </Screen>
   );
 }
