@@ -1,6 +1,7 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { chromium, type Page } from '@playwright/test';
+import { createFormatters } from '../../src/i18n/formatters';
 import type { Language } from '../../src/i18n/languages';
 import { getChromiumOptions } from '../preview/chromium';
 import { PreviewDriver } from '../preview/PreviewDriver';
@@ -36,7 +37,7 @@ export async function runScenes({
     const { scene }: { scene: Scene } = require(path.join(SCENE_DIRECTORY, sceneName));
     const page = await browser.newPage({
       viewport: LARGE_VIEWPORT,
-      locale: language === 'en' ? 'en-GB' : language,
+      locale: createFormatters(language, []).locale,
       reducedMotion: 'reduce',
       permissions: ['clipboard-read', 'clipboard-write'],
     });
